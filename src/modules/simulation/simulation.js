@@ -9,6 +9,8 @@ export const MAX_INTENSITY = 100;
 
 const ESCALATION_INTENSITY = 40;
 const FACTOR_DECIMAL_COUNT = 3;
+// Rounding each tick keeps floating-point error from moving the tick in which intensity reaches 0 or 100.
+const INTENSITY_DECIMAL_COUNT = 9;
 
 const OUTCOME_BY_END_REASON = {
   extinguished: 'extinguished',
@@ -98,10 +100,11 @@ export function advanceRunState(runState, { isPinPulled, isSqueezing, aimPoint }
   const dischargeSamples = advanceDischargeSamples(runState.dischargeSamples, tickNumber, dischargePoint);
   const aim = AIM_FACTOR_BY_ZONE[getAimZone(dischargePoint, runState.intensity)];
   const coverage = isDischarging ? calculateCoverage(dischargeSamples) : 0;
+  const intensityChange = calculateIntensityChange(runState, { isDischarging, aim, coverage });
 
   const nextState = {
     ...runState,
-    intensity: runState.intensity + calculateIntensityChange(runState, { isDischarging, aim, coverage }),
+    intensity: roundToDecimals(runState.intensity + intensityChange, INTENSITY_DECIMAL_COUNT),
     elapsedTickCount: tickNumber,
     dischargeTickCount: runState.dischargeTickCount + (isDischarging ? 1 : 0),
     isPinOut,
