@@ -1,6 +1,8 @@
 import agents from './data/agents.json';
 import compatibilities from './data/compatibility.json';
 import fireClasses from './data/fireClasses.json';
+import lessons from './data/lessons.json';
+import locations from './data/locations.json';
 import models from './data/models.json';
 import questions from './data/questions.json';
 import scenarios from './data/scenarios.json';
@@ -49,6 +51,15 @@ export function getQuestion(questionId) {
 
 export function getScenario(scenarioId) {
   return findScenario(scenarioId) ?? throwUnknownId('scenarioId', scenarioId, 'scenarios.json');
+}
+
+export function getLesson(lessonId) {
+  return lessons.find((lesson) => lesson.id === lessonId) ?? throwUnknownId('lessonId', lessonId, 'lessons.json');
+}
+
+export function getLocation(locationId) {
+  const location = locations.find(({ id }) => id === locationId);
+  return location ?? throwUnknownId('locationId', locationId, 'locations.json');
 }
 
 export function getModelForAgent(agentId) {
