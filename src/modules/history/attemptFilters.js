@@ -1,0 +1,15 @@
+/** A category is a practice mode, or 'exercise'. Scores are comparable only within one category. */
+export const ATTEMPT_CATEGORIES = ['guided', 'free', 'assessment', 'exercise'];
+
+export const ATTEMPT_FILTERS = ['all', ...ATTEMPT_CATEGORIES];
+
+/** Returns an entry of ATTEMPT_CATEGORIES, or null for a type or mode that this release does not know. */
+export function getAttemptCategory({ type, mode }) {
+  const category = type === 'practice' ? mode : type;
+  return ATTEMPT_CATEGORIES.includes(category) ? category : null;
+}
+
+/** `filter` is an entry of ATTEMPT_FILTERS. */
+export function filterAttempts(attempts, filter) {
+  return filter === 'all' ? attempts : attempts.filter((attempt) => getAttemptCategory(attempt) === filter);
+}
