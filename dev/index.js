@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../App';
+import { createPreviewServices } from './createPreviewServices';
+
+const services = createPreviewServices();
+
+registerRootComponent(() => <App services={services} />);

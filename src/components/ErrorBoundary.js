@@ -1,0 +1,32 @@
+import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+function RecoveryScreen({ onRestart }) {
+  const { t } = useTranslation();
+  return (
+    <Screen hasTopInset>
+      <EmptyState icon="wrench" title={t('common.recovery.title')} message={t('common.recovery.message')}>
+        <Button icon="arrow-counter-clockwise" label={t('common.recovery.restart')} onPress={onRestart} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Replaces `children` with a recovery screen after a render error. Providers above it keep their state. */
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (this.state.hasError) {
+      return <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />;
+    }
+    return this.props.children;
+  }
+}

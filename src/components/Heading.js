@@ -1,0 +1,5 @@
+import { Text } from './Text';
+
+export function Heading({ variant = 'title', ...textProps }) {
+  return <Text role="heading" variant={variant} {...textProps} />;
+}

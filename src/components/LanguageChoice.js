@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../modules/settings/useSettings';
+import { Chip } from './Chip';
+import { spacing } from './theme';
+
+const NATIVE_NAME_BY_LANGUAGE = { en: 'English', es: 'Español' };
+
+export function LanguageChoice() {
+  const { t } = useTranslation();
+  const { settings, updateSettings } = useSettings();
+  return (
+    <View role="radiogroup" aria-label={t('common.language')} style={styles.row}>
+      {Object.entries(NATIVE_NAME_BY_LANGUAGE).map(([language, nativeName]) => (
+        <Chip
+          key={language}
+          label={nativeName}
+          isSelected={settings.language === language}
+          onPress={() => updateSettings({ language })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
