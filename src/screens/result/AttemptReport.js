@@ -1,0 +1,34 @@
+import { findModel, findScenario } from '../../modules/catalog/catalog';
+import { DecisionList } from './DecisionList';
+import { DebriefCharts } from './DebriefCharts';
+import { ExplanationCard } from './ExplanationCard';
+import { FactorGrid } from './FactorGrid';
+import { getStartDelaySec } from './debrief';
+import { RecommendationList } from './RecommendationList';
+import { ScoreBreakdown } from './ScoreBreakdown';
+
+/** The sections that Result and attempt detail share. A section is left out where `attempt` has no data for it. */
+export function AttemptReport({ attempt, debriefTrace = null, explanationAction = null }) {
+  if (attempt.type === 'exercise') {
+    return null; // EXERCISE
+  }
+  const scenario = findScenario(attempt.scenarioId);
+  const agentId = findModel(attempt.modelId)?.agentId;
+  const hasDebrief = debriefTrace?.length > 0;
+  return (
+    <>
+      <ExplanationCard attempt={attempt} scenario={scenario} agentId={agentId} action={explanationAction} />
+      {attempt.scoreBreakdown && <ScoreBreakdown attempt={attempt} />}
+      {hasDebrief && <DebriefCharts debriefTrace={debriefTrace} startIntensity={scenario.startIntensity} />}
+      {attempt.factors && (
+        <FactorGrid factors={attempt.factors} startDelaySec={hasDebrief ? getStartDelaySec(debriefTrace) : null} />
+      )}
+      <RecommendationList
+        recommendationIds={attempt.recommendations}
+        classCode={scenario?.classCode}
+        agentId={agentId}
+      />
+      {attempt.decisions && <DecisionList attempt={attempt} />}
+    </>
+  );
+}

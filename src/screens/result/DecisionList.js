@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Heading } from '../../components/Heading';
+import { Icon } from '../../components/Icon';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { POINTS_PER_DECISION } from '../../modules/scoring/scoring';
+import { getDecisionExplanations } from './explanations';
+
+function DecisionRow({ decisionId, points }) {
+  const { t } = useTranslation();
+  const isCorrect = points > 0;
+  const tone = isCorrect ? 'success' : 'danger';
+  return (
+    <ListRow
+      accessible
+      leading={<Icon name={isCorrect ? 'check-circle-fill' : 'x-circle-fill'} color={tone} size={24} />}
+      title={t(`result.decisions.${decisionId}.title`)}
+      subtitle={t(`result.decisions.${decisionId}.reason`)}
+    >
+      <Text variant="captionStrong" color={tone}>
+        {t('result.decisions.points', { points, maxPoints: POINTS_PER_DECISION })}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function DecisionList({ attempt }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Heading>{t('result.decisions.title')}</Heading>
+      <ListCard>
+        {getDecisionExplanations(attempt).map(({ id, points }) => (
+          <DecisionRow key={id} decisionId={id} points={points} />
+        ))}
+      </ListCard>
+    </>
+  );
+}

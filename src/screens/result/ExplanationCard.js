@@ -1,0 +1,24 @@
+import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
+import { Text } from '../../components/Text';
+import { useTranslation } from 'react-i18next';
+import { getExplanationIds } from './explanations';
+
+/** What happened and why. `scenario` and `agentId` are undefined where the catalog lacks them. */
+export function ExplanationCard({ attempt, scenario, agentId, action }) {
+  const { t } = useTranslation();
+  const explanationIds = getExplanationIds(attempt, scenario);
+  if (explanationIds.length === 0) {
+    return null;
+  }
+  return (
+    <Card>
+      <Heading>{t('result.explanation.title')}</Heading>
+      {explanationIds.map((explanationId) => (
+        <Text key={explanationId}>{t(`result.explanation.${explanationId}`)}</Text>
+      ))}
+      {/* COMPAT */}
+      {action}
+    </Card>
+  );
+}

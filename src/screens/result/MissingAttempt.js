@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+
+export function MissingAttempt() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen hasTopInset>
+      <EmptyState
+        icon="clock-counter-clockwise"
+        title={t('result.missing.title')}
+        message={t('result.missing.message')}
+      >
+        <Button label={t('result.missing.action')} onPress={() => navigation.popTo('Home')} />
+      </EmptyState>
+    </Screen>
+  );
+}

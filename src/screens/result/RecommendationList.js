@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Heading } from '../../components/Heading';
+import { IconBadge } from '../../components/IconBadge';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { spacing } from '../../components/theme';
+import { getRecommendationDetails } from './recommendationDetails';
+
+export function RecommendationList({ recommendationIds, classCode, agentId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const recommendations = getRecommendationDetails(recommendationIds, { classCode, agentId });
+  if (recommendations.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Heading>{t('result.recommendations.title')}</Heading>
+      <ListCard>
+        {recommendations.map(({ textId, icon, link }) => (
+          <ListRow
+            key={textId}
+            leading={<IconBadge name={icon} size={40} />}
+            title={t(`result.recommendations.${textId}.title`)}
+            subtitle={t(`result.recommendations.${textId}.body`)}
+            onPress={() => navigation.navigate(link.routeName, link.params)}
+          >
+            <Text variant="captionStrong" color="accentText" style={styles.link}>
+              {t(`result.recommendations.links.${link.textId}`, { classCode })}
+            </Text>
+          </ListRow>
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { marginTop: spacing.xs },
+});

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Screen } from '../../components/Screen';
+import { useHistory } from '../../modules/history/useHistory';
+import { isWithdrawal } from '../../modules/scoring/attemptStatus';
+import { AttemptReport } from './AttemptReport';
+import { MissingAttempt } from './MissingAttempt';
+import { OutcomeCard } from './OutcomeCard';
+import { OutcomeGlow } from './OutcomeGlow';
+import { useResultNavigation } from './useResultNavigation';
+
+export function ResultScreen({ route }) {
+  const { t } = useTranslation();
+  const { attempts, getDebriefTrace } = useHistory();
+  const attempt = attempts.find(({ id }) => id === route.params.attemptId);
+  const { goHome, retryAttempt, chooseScenario } = useResultNavigation(attempt);
+
+  if (!attempt) {
+    return <MissingAttempt />;
+  }
+  return (
+    <Screen
+      hasTopInset
+      background={<OutcomeGlow attempt={attempt} />}
+      footer={
+        <ButtonRow>
+          <Button variant="secondary" label={t('result.retry')} onPress={retryAttempt} />
+          <Button label={t('result.done')} onPress={goHome} />
+        </ButtonRow>
+      }
+    >
+      <OutcomeCard attempt={attempt} />
+      <AttemptReport
+        attempt={attempt}
+        debriefTrace={getDebriefTrace(attempt.id)}
+        explanationAction={
+          isWithdrawal(attempt) && (
+            <Button
+              variant="secondary"
+              icon="shuffle"
+              isCompact
+              label={t('result.anotherScenario')}
+              onPress={chooseScenario}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
