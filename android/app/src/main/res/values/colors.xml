@@ -1,0 +1,4 @@
+<resources>
+  <color name="background">#0E1014</color>
+  <color name="accent">#FF7A33</color>
+</resources>
