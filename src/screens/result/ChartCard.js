@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
@@ -10,14 +10,13 @@ const PLOT_ASPECT_RATIO =
 
 /** A plot between a `title` and a `caption`. A screen reader reads `description` in place of all three. */
 export function ChartCard({ title, caption, description, children }) {
-  const { fontScale } = useWindowDimensions();
   return (
     <Card
       accessible
       role="img"
       aria-label={description}
       isPadded={false}
-      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * PixelRatio.getFontScale() }]}
     >
       <Text variant="captionStrong">{title}</Text>
       <View style={styles.plot}>{children}</View>

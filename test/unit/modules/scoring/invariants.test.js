@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getCompatibility, getModel, getRating, scenarios } from '../../../../src/modules/catalog/catalog';
 import { createPracticeAttempt } from '../../../../src/modules/scoring/createPracticeAttempt';
 import { BEGINNER_SWEEP, createSweepInput, EXPERT_SWEEP, simulateRun } from '../../../support/simulateRun';
