@@ -38,7 +38,9 @@ function getFollowUpRecommendations(scenario, run) {
     return scenario.exitBlocked ? ['useAnotherExit', 'stayOut'] : ['stayOut'];
   }
   if (run.outcome === 'extinguished') {
-    return ['backAway', 'watchForReignition', run.model.agentId === 'wetChemical' ? 'emptyAndRecharge' : 'recharge'];
+    return run.model.agentId === 'wetChemical'
+      ? ['emptyAndRecharge', 'backAway', 'watchForReignition']
+      : ['backAway', 'watchForReignition', 'recharge'];
   }
   return run.endReason === 'learnerLeft' ? ['stayOut'] : ['startSooner'];
 }

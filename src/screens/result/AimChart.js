@@ -5,8 +5,8 @@ import { BASE_ZONE } from '../../modules/simulation/aimZones';
 import { ChartCard } from './ChartCard';
 import { AIM_CHART_BOUNDS, summarizeAim } from './debrief';
 
-const MIN_MARK_SIZE = 4;
-const MAX_MARK_SIZE = 14;
+const MIN_MARK_SIZE = 5;
+const MAX_MARK_SIZE = 12;
 
 /** The tongues of the flame silhouette, in fire widths. Each is a circle with one square corner, turned upward. */
 const FLAME_TONGUES = [

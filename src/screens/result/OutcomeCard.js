@@ -65,12 +65,11 @@ export function OutcomeCard({ attempt }) {
   return (
     <Card isPadded={false} style={{ backgroundColor: colors[surfaceColor] }}>
       {hasPicture && <OutcomePicture outcome={attempt.outcome} scenario={scenario} fadeColor={surfaceColor} />}
-      <View style={[styles.body, hasPicture && styles.bodyOverPicture]}>
+      <View style={[styles.body, hasPicture ? styles.bodyOverPicture : styles.centeredBody]}>
         <ScoreRing
           score={attempt.score}
           maxScore={isWithdrawal(attempt) ? MAX_POINTS.decisions : MAX_SCORE}
           tone={tone}
-          style={styles.ring}
         />
         <View style={styles.titleRow}>
           <Heading variant="display" maxFontSizeMultiplier={1.25} style={styles.title}>
@@ -100,8 +99,8 @@ export function OutcomeCard({ attempt }) {
 
 const styles = StyleSheet.create({
   body: { gap: spacing.xs, padding: spacing.lg },
-  bodyOverPicture: { marginTop: -SCORE_RING_OUTER_SIZE - spacing.screen },
-  ring: { alignSelf: 'flex-start', marginBottom: spacing.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bodyOverPicture: { alignItems: 'flex-start', marginTop: -SCORE_RING_OUTER_SIZE - spacing.screen },
+  centeredBody: { alignItems: 'center', paddingVertical: spacing.screen },
+  titleRow: { maxWidth: '100%', marginTop: spacing.xs, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ const FILL_ANIMATION = { duration: 900, easing: Easing.out(Easing.cubic) };
 
 export const SCORE_RING_OUTER_SIZE = RING_SIZE + 2 * spacing.xs;
 
-export function ScoreRing({ score, maxScore, tone, style }) {
+export function ScoreRing({ score, maxScore, tone }) {
   const { t } = useTranslation();
   const progress = useSharedValue(0);
 
@@ -21,7 +21,7 @@ export function ScoreRing({ score, maxScore, tone, style }) {
   }, [progress, score, maxScore]);
 
   return (
-    <View accessible role="img" aria-label={t('result.score.label', { score, maxScore })} style={[styles.disc, style]}>
+    <View accessible role="img" aria-label={t('result.score.label', { score, maxScore })} style={styles.disc}>
       <ProgressRing progress={progress} size={RING_SIZE} thickness={RING_THICKNESS} color={tone}>
         <Text variant="display" maxFontSizeMultiplier={1.1}>
           {score}

@@ -10,23 +10,23 @@ const DETAILS_BY_RECOMMENDATION_ID = new Map([
   ['sweepFullWidth', { icon: 'arrows-horizontal', lessonId: 'pass', gentleTextId: 'sweepFullWidthGently' }],
   ['pullPin', { icon: 'hand-grabbing', lessonId: 'pass' }],
   ['startSooner', { icon: 'timer', lessonId: 'pass' }],
-  ['backAway', { icon: 'footprints', lessonId: 'whenToGetOut' }],
-  ['watchForReignition', { icon: 'eye', lessonId: 'whenToGetOut' }],
-  ['recharge', { icon: 'gauge', lessonId: 'whenToGetOut' }],
+  ['backAway', { icon: 'footprints', lessonId: 'whenToGetOut', linkTextId: 'afterFire' }],
+  ['watchForReignition', { icon: 'eye', lessonId: 'whenToGetOut', linkTextId: 'afterFire' }],
+  ['recharge', { icon: 'gauge', lessonId: 'whenToGetOut', linkTextId: 'afterFire' }],
   ['emptyAndRecharge', { icon: 'gauge', lessonId: 'pass' }],
   ['useAnotherExit', { icon: 'door-open', lessonId: 'whenToGetOut' }],
   ['stayOut', { icon: 'phone', lessonId: 'whenToGetOut' }],
 ]);
 
 /** Prefers the page of this fire class or agent to the general lesson. */
-function getLink(lessonId, { classCode, agentId, isGentle }) {
+function getLink({ lessonId, linkTextId = lessonId }, { classCode, agentId, isGentle }) {
   if (lessonId === 'classVsAgent' && classCode) {
     return { textId: 'fireClass', routeName: 'FireClassDetail', params: { classCode } };
   }
   if (lessonId === 'pass' && isGentle) {
     return { textId: 'agent', routeName: 'AgentDetail', params: { agentId } };
   }
-  return { textId: lessonId, routeName: 'Lesson', params: { lessonId } };
+  return { textId: linkTextId, routeName: 'Lesson', params: { lessonId } };
 }
 
 /**
@@ -38,11 +38,11 @@ export function getRecommendationDetails(recommendationIds, { classCode, agentId
   return [...new Set(recommendationIds)]
     .filter((recommendationId) => DETAILS_BY_RECOMMENDATION_ID.has(recommendationId))
     .map((recommendationId) => {
-      const { icon, lessonId, gentleTextId } = DETAILS_BY_RECOMMENDATION_ID.get(recommendationId);
+      const { icon, gentleTextId, ...lesson } = DETAILS_BY_RECOMMENDATION_ID.get(recommendationId);
       return {
         textId: isGentle && gentleTextId ? gentleTextId : recommendationId,
         icon,
-        link: getLink(lessonId, { classCode, agentId, isGentle }),
+        link: getLink(lesson, { classCode, agentId, isGentle }),
       };
     });
 }

@@ -83,8 +83,8 @@ describe('with nothing to correct', () => {
     expect(selectIds()).toEqual(['backAway', 'watchForReignition', 'recharge']);
   });
 
-  test('wet chemical is emptied before it is recharged', () => {
-    expect(selectIds({ run: createRun({ model: { agentId: 'wetChemical' } }) })).toContain('emptyAndRecharge');
+  test('wet chemical is emptied first', () => {
+    expect(selectIds({ run: createRun({ model: { agentId: 'wetChemical' } }) })[0]).toBe('emptyAndRecharge');
   });
 
   test('good technique that came too late recommends starting sooner', () => {
