@@ -1,0 +1,23 @@
+import { FlashList } from '@shopify/flash-list';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from './theme';
+
+const NO_POSITION_ANCHORING = { disabled: true };
+
+/** A FlashList with the margins of a Screen. An item that is added at the top pushes the others down. */
+export function VirtualizedColumn(listProps) {
+  const { width } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  // Padding, not maxWidth, centers the column on a tablet: FlashList sizes its items from its own width and padding.
+  const contentContainerStyle = {
+    paddingHorizontal: spacing.screen + Math.max(0, width - sizes.maxContentWidth) / 2,
+    paddingBottom: spacing.xl + insets.bottom,
+  };
+  return (
+    <FlashList
+      maintainVisibleContentPosition={NO_POSITION_ANCHORING}
+      contentContainerStyle={contentContainerStyle}
+      {...listProps}
+    />
+  );
+}
