@@ -1,7 +1,5 @@
 /** A category is a practice mode, or 'exercise'. Scores are comparable only within one category. */
-export const ATTEMPT_CATEGORIES = ['guided', 'free', 'assessment', 'exercise'];
-
-export const ATTEMPT_FILTERS = ['all', ...ATTEMPT_CATEGORIES];
+const ATTEMPT_CATEGORIES = ['guided', 'free', 'assessment', 'exercise'];
 
 /** Returns an entry of ATTEMPT_CATEGORIES, or null for a type or mode that this release does not know. */
 export function getAttemptCategory({ type, mode }) {
@@ -9,7 +7,7 @@ export function getAttemptCategory({ type, mode }) {
   return ATTEMPT_CATEGORIES.includes(category) ? category : null;
 }
 
-/** `filter` is an entry of ATTEMPT_FILTERS. */
+/** `filter` is 'all' or an entry of ATTEMPT_CATEGORIES. */
 export function filterAttempts(attempts, filter) {
   return filter === 'all' ? attempts : attempts.filter((attempt) => getAttemptCategory(attempt) === filter);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createMemoryStorage } from '../../../../dev/createMemoryStorage';
 import { createHistoryStore } from '../../../../src/modules/history/createHistoryStore';
