@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { ClassSymbol } from '../../../components/ClassSymbol';
+import { CompatibilityNote } from '../../../components/CompatibilityNote';
+import { Text } from '../../../components/Text';
+import { radii, spacing } from '../../../components/theme';
+import { findAgent } from '../../../modules/catalog/catalog';
+import { useLocalization } from '../../../modules/localization/useLocalization';
+
+/** A question, the verdict on the chosen `agentId` if the catalog has it, and the verdict on each correct agent. */
+export function MissedQuestion({ question, agentId }) {
+  const { localize } = useLocalization();
+  const shownAgentIds = [agentId, ...question.correct].filter(findAgent);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <ClassSymbol classCode={question.classCode} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{localize(question.scenario)}</Text>
+          <Text variant="caption" color="secondaryText">
+            {localize(question.explanation)}
+          </Text>
+        </View>
+      </View>
+      {shownAgentIds.map((shownAgentId) => (
+        <CompatibilityNote
+          key={shownAgentId}
+          agentId={shownAgentId}
+          classCode={question.classCode}
+          style={styles.note}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm, gap: spacing.sm },
+  header: { flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
+  texts: { flex: 1, gap: spacing.xs },
+  note: { padding: spacing.md, borderRadius: radii.small },
+});
