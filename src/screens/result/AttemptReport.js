@@ -1,16 +1,17 @@
 import { findModel, findScenario } from '../../modules/catalog/catalog';
-import { DecisionList } from './DecisionList';
+import { getStartDelaySec } from './debrief';
 import { DebriefCharts } from './DebriefCharts';
+import { DecisionList } from './DecisionList';
+import { ExerciseReport } from './exercise/ExerciseReport';
 import { ExplanationCard } from './ExplanationCard';
 import { FactorGrid } from './FactorGrid';
-import { getStartDelaySec } from './debrief';
 import { RecommendationList } from './RecommendationList';
 import { ScoreBreakdown } from './ScoreBreakdown';
 
 /** The sections that Result and attempt detail share. A section is left out where `attempt` has no data for it. */
 export function AttemptReport({ attempt, debriefTrace = null, explanationAction = null }) {
   if (attempt.type === 'exercise') {
-    return null; // EXERCISE
+    return <ExerciseReport attempt={attempt} />;
   }
   const scenario = findScenario(attempt.scenarioId);
   const agentId = findModel(attempt.modelId)?.agentId;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Heading } from '../../components/Heading';
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { POINTS_PER_DECISION } from '../../modules/scoring/scoring';
 import { getDecisionExplanations } from './explanations';
@@ -28,13 +28,12 @@ function DecisionRow({ decisionId, points }) {
 export function DecisionList({ attempt }) {
   const { t } = useTranslation();
   return (
-    <>
-      <Heading>{t('result.decisions.title')}</Heading>
+    <Section title={t('result.decisions.title')}>
       <ListCard>
         {getDecisionExplanations(attempt).map(({ id, points }) => (
           <DecisionRow key={id} decisionId={id} points={points} />
         ))}
       </ListCard>
-    </>
+    </Section>
   );
 }

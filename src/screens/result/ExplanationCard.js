@@ -1,7 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { CompatibilityNote } from '../../components/CompatibilityNote';
 import { Heading } from '../../components/Heading';
 import { Text } from '../../components/Text';
-import { useTranslation } from 'react-i18next';
+import { radii, spacing } from '../../components/theme';
 import { getExplanationIds } from './explanations';
 
 /** What happened and why. `scenario` and `agentId` are undefined where the catalog lacks them. */
@@ -17,8 +20,14 @@ export function ExplanationCard({ attempt, scenario, agentId, action }) {
       {explanationIds.map((explanationId) => (
         <Text key={explanationId}>{t(`result.explanation.${explanationId}`)}</Text>
       ))}
-      {/* COMPAT */}
+      {scenario && agentId && (
+        <CompatibilityNote agentId={agentId} classCode={scenario.classCode} style={styles.note} />
+      )}
       {action}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { padding: spacing.md, borderRadius: radii.small },
+});

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Heading } from '../../components/Heading';
 import { IconBadge } from '../../components/IconBadge';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { getRecommendationDetails } from './recommendationDetails';
@@ -17,8 +17,7 @@ export function RecommendationList({ recommendationIds, classCode, agentId }) {
     return null;
   }
   return (
-    <>
-      <Heading>{t('result.recommendations.title')}</Heading>
+    <Section title={t('result.recommendations.title')}>
       <ListCard>
         {recommendations.map(({ textId, icon, link }) => (
           <ListRow
@@ -34,7 +33,7 @@ export function RecommendationList({ recommendationIds, classCode, agentId }) {
           </ListRow>
         ))}
       </ListCard>
-    </>
+    </Section>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { Screen } from '../../components/Screen';
 import { useHistory } from '../../modules/history/useHistory';
 import { isWithdrawal } from '../../modules/scoring/attemptStatus';
@@ -12,7 +13,7 @@ import { useResultNavigation } from './useResultNavigation';
 
 export function ResultScreen({ route }) {
   const { t } = useTranslation();
-  const { attempts, getDebriefTrace } = useHistory();
+  const { attempts, hasWriteFailed, retrySave, getDebriefTrace } = useHistory();
   const attempt = attempts.find(({ id }) => id === route.params.attemptId);
   const { goHome, retryAttempt, chooseScenario } = useResultNavigation(attempt);
 
@@ -31,6 +32,7 @@ export function ResultScreen({ route }) {
       }
     >
       <OutcomeCard attempt={attempt} />
+      {hasWriteFailed && <SaveFailureNotice message={t('result.saveFailed')} onRetry={retrySave} />}
       <AttemptReport
         attempt={attempt}
         debriefTrace={getDebriefTrace(attempt.id)}
