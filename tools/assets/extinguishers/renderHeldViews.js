@@ -1,0 +1,71 @@
+// First-person pictures for the practice scene.
+import sharp from 'sharp';
+import { cropImage, findAlphaBounds, renderSupersampled, roundFraction, writeImage } from './images.js';
+import { DESIGN_BY_MODEL_ID } from './scene/designs.js';
+
+const OUTLET_IMAGE_SIZE = { width: 400, height: 700 };
+const HOSE_POINTS = [
+  [0, -20, 0],
+  [0, -90, 0],
+  [4, -150, -20],
+  [24, -330, -130],
+];
+
+// Each view frames the outlet's tip near the top and crops the hose at the bottom edge.
+const VIEW_BY_OUTLET_TYPE = {
+  nozzle: { target: [0, -24, 0], viewHeight: 190 },
+  jetNozzle: { target: [0, -28, 0], viewHeight: 185 },
+  aspiratingNozzle: { target: [0, 6, 0], viewHeight: 260 },
+  horn: { target: [0, 46, 0], viewHeight: 370 },
+  sprayWand: { target: [0, 24, 0], viewHeight: 300 },
+  cupWand: { target: [-20, 70, 0], viewHeight: 450 },
+};
+
+export async function renderHeldOutlet(studio, model) {
+  const view = {
+    ...OUTLET_IMAGE_SIZE,
+    ...VIEW_BY_OUTLET_TYPE[DESIGN_BY_MODEL_ID[model.id].outlet.type],
+    elevationDegrees: 0,
+    fieldOfViewDegrees: 34,
+  };
+  await studio.loadSubject({
+    factoryName: 'createHeldOutlet',
+    model,
+    hosePoints: HOSE_POINTS,
+    rotationDegrees: [-42, 0, 0],
+  });
+  const png = await renderSupersampled(studio, view);
+  const { outlet: tip } = await studio.projectAnchors(view);
+  const rect = await findAlphaBounds(png);
+  const heldOutlet = {
+    source: await writeImage(cropImage(png, rect), `${model.framePrefix}/held_outlet.webp`),
+    width: rect.width,
+    height: rect.height,
+    tip: {
+      x: roundFraction((tip.x * view.width - rect.x) / rect.width),
+      y: roundFraction((tip.y * view.height - rect.y) / rect.height),
+    },
+  };
+  return { heldOutlet };
+}
+
+/** Renders the valve head and its pin with one camera. Drawn under `body`, the pin sits in its hole. */
+export async function renderHeldValve(studio, model) {
+  const targetY = DESIGN_BY_MODEL_ID[model.id].cylinder.height + 56;
+  const view = {
+    width: 400,
+    height: 400,
+    target: [24, targetY, 0],
+    viewHeight: 132,
+    yawDegrees: 52,
+    elevationDegrees: 4,
+  };
+  const renderParts = async (partIds, fileName) => {
+    await studio.loadSubject({ model, partIds, hasTamperSeal: false });
+    return writeImage(sharp(await renderSupersampled(studio, view)), fileName);
+  };
+  return {
+    body: await renderParts(['valve', 'lever', 'handle', 'gauge'], 'held_valve_body.webp'),
+    pin: await renderParts(['pin'], 'held_valve_pin.webp'),
+  };
+}
