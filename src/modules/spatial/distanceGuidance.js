@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../../utils/numbers';
 import { calculateHorizontalDistance } from './projection';
 
 export const DISTANCE_TOLERANCE_METERS = 0.3;
@@ -5,6 +6,7 @@ export const DISTANCE_TOLERANCE_METERS = 0.3;
 const DEFAULT_TARGET_DISTANCE_METERS = 2;
 /** Widens the tolerance once in range, so that hand tremor at its edge does not alternate the instruction. */
 const HYSTERESIS_METERS = 0.1;
+const METERS_PER_FOOT = 0.3048;
 
 /** Returns how far from the fire the learner should stand with the extinguisher `model`. */
 export function getTargetDistanceMeters(model) {
@@ -30,4 +32,9 @@ export function getDistanceStatus(distanceMeters, targetDistanceMeters, previous
     return 'inRange';
   }
   return distanceMeters < targetDistanceMeters ? 'tooClose' : 'tooFar';
+}
+
+/** Returns a distance as the learner reads it: whole `feet`, and `meters` to one decimal. */
+export function formatDistance(distanceMeters) {
+  return { feet: Math.round(distanceMeters / METERS_PER_FOOT), meters: roundToDecimals(distanceMeters, 1) };
 }

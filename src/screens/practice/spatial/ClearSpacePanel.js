@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { ScreenSceneButton } from './ScreenSceneButton';
+import { SetupPanel } from './SetupPanel';
+
+export function ClearSpacePanel({ placement, dispatch, onFallbackToScreen }) {
+  const { t } = useTranslation();
+  return (
+    <SetupPanel
+      stepNumber={1}
+      icon="arrows-out"
+      title={t('spatial.clearSpace.title')}
+      message={t('spatial.clearSpace.message')}
+      actions={
+        <View>
+          <Button
+            label={t('spatial.clearSpace.confirm')}
+            isDisabled={placement.step === 'releasingPreview'}
+            onPress={() => dispatch({ type: 'spaceCleared' })}
+          />
+          <ScreenSceneButton variant="plain" isCompact onPress={onFallbackToScreen} />
+        </View>
+      }
+    >
+      <Callout tone="danger" message={t('common.noRealFire')} />
+    </SetupPanel>
+  );
+}

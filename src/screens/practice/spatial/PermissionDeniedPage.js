@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { EmptyState } from '../../../components/EmptyState';
+import { useServices } from '../../../services/ServicesContext';
+import { ScreenSceneButton } from './ScreenSceneButton';
+import { SetupPage } from './SetupPage';
+
+export function PermissionDeniedPage({ onFallbackToScreen }) {
+  const { t } = useTranslation();
+  const { spatialSession } = useServices();
+  const [hasOpenFailed, setHasOpenFailed] = useState(false);
+
+  function openSystemSettings() {
+    setHasOpenFailed(false);
+    spatialSession.openSystemSettings().catch(() => setHasOpenFailed(true));
+  }
+
+  return (
+    <SetupPage
+      footer={
+        <>
+          <ScreenSceneButton variant="primary" onPress={onFallbackToScreen} />
+          <Button label={t('spatial.permissionDenied.openSettings')} variant="secondary" onPress={openSystemSettings} />
+        </>
+      }
+    >
+      {hasOpenFailed && <Callout role="alert" tone="warning" message={t('spatial.permissionDenied.openFailed')} />}
+      <EmptyState
+        icon="camera-slash"
+        tone="warning"
+        title={t('spatial.permissionDenied.title')}
+        message={t('spatial.permissionDenied.message')}
+      />
+    </SetupPage>
+  );
+}
