@@ -1,0 +1,87 @@
+// Which pictures a run needs. "Art" is an object whose values each have a `source` and that picture's geometry.
+import { spriteSheets as sheets } from '../../../../assets/effects';
+import { heldOutlets, heldValve } from '../../../../assets/extinguishers';
+import { backdrops, burningObjects } from '../../../../assets/rooms';
+import { getCompatibility, getRating, isAppliedGently } from '../../../modules/catalog/catalog';
+
+const FIRE_ART_BY_CLASS = {
+  A: { flame: sheets.flamePaper, smoke: sheets.smokeGray, sparks: sheets.sparksEmber },
+  B: { flame: sheets.flameLiquid, smoke: sheets.smokeBlack },
+  C: { flame: sheets.flameInsulation, smoke: sheets.smokeGray, sparks: sheets.sparksElectrical },
+  D: {
+    flame: sheets.flameMetal,
+    smoke: sheets.smokeWhite,
+    sparks: sheets.sparksMetal,
+    glow: sheets.glowWhite,
+    // What a metal fire sets alight burns with an ordinary flame.
+    spreadFlame: sheets.flamePaper,
+  },
+  K: { flame: sheets.flameOil, smoke: sheets.smokeBlack, sparks: sheets.sparksOil },
+};
+
+const DISCHARGE_ART_BY_AGENT = {
+  water: { spray: sheets.sprayWater, impact: sheets.impactWater },
+  foam: {
+    spray: sheets.sprayFoamDirect,
+    gentleSpray: sheets.sprayFoamLobbed,
+    impact: sheets.impactFoam,
+    residue: sheets.residueFoam,
+  },
+  abcDryChemical: { spray: sheets.sprayYellowPowder, impact: sheets.impactYellowPowder },
+  bcDryChemical: { spray: sheets.sprayWhitePowder, impact: sheets.impactWhitePowder },
+  carbonDioxide: { spray: sheets.sprayFog, impact: sheets.impactFog },
+  dryPowder: {
+    gentleSpray: sheets.sprayMetalPowder,
+    impact: sheets.impactMetalPowder,
+    residue: sheets.residueMetalPowder,
+  },
+  wetChemical: { gentleSpray: sheets.sprayMist, impact: sheets.impactSteam, residue: sheets.residueFoam },
+};
+
+/** No agent is dangerous on class A. */
+const CONSEQUENCE_SHEET_BY_CLASS = {
+  B: sheets.consequenceSpreadingFuel,
+  C: sheets.consequenceArcFlash,
+  D: sheets.consequenceMetalFlare,
+  K: sheets.consequenceFireball,
+};
+
+/** Returns the art of the fire and its surroundings. */
+export function getFireArt(classCode, environment) {
+  const classArt = FIRE_ART_BY_CLASS[classCode];
+  const { unlit, firelit } = backdrops[classCode];
+  const surroundings =
+    environment === 'spatial'
+      ? { burningObject: burningObjects[classCode] }
+      : { unlitBackdrop: { source: unlit }, firelitBackdrop: { source: firelit } };
+  return {
+    glow: sheets.glowWarm,
+    spreadFlame: classArt.flame,
+    steam: sheets.smokeWhite,
+    roomSmoke: sheets.roomSmoke,
+    ...classArt,
+    ...surroundings,
+  };
+}
+
+/** Returns the art of the extinguisher `model` and of what its agent does to a fire of `classCode`. */
+export function getExtinguisherArt(model, classCode) {
+  const { spray, gentleSpray, impact, residue } = DISCHARGE_ART_BY_AGENT[model.agentId];
+  const compatibility = getCompatibility(model.agentId, classCode);
+  const rating = getRating(compatibility);
+  return {
+    outlet: heldOutlets[model.id],
+    valveBody: { source: heldValve.body },
+    valvePin: { source: heldValve.pin },
+    spray: isAppliedGently(model.agentId, classCode) ? gentleSpray : spray,
+    impact,
+    ...(rating === 'rated' && residue && { residue }),
+    ...(rating === 'dangerous' && { consequence: CONSEQUENCE_SHEET_BY_CLASS[classCode] }),
+    ...(compatibility.warning && { oilSplash: sheets.oilSplash }),
+  };
+}
+
+/** Returns the sources of `art`, each once. */
+export function getArtSources(art) {
+  return [...new Set(Object.values(art).map(({ source }) => source))];
+}
