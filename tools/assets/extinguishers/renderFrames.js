@@ -22,7 +22,7 @@ export async function renderFrames(studio, model) {
       source: await writeImage(
         cropImage(png, rect).resize(rect.width / 2),
         `${model.framePrefix}/frame_${suffix}.webp`,
-        80,
+        78,
       ),
       zoomSource: await writeImage(cropImage(png, rect), `${model.framePrefix}/zoom_${suffix}.webp`, 82),
       rect,

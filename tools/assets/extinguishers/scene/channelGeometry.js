@@ -2,7 +2,7 @@
 import * as THREE from 'three';
 
 const SHEET_THICKNESS = 1.5;
-const SECTION_COUNT = 90;
+const SECTION_COUNT = 56;
 const EDGE_ROUNDING = 0.4;
 
 /** Returns [z, distance from the web] points across one face of the sheet, `inset` below the outer face. */

@@ -5,7 +5,7 @@ import { createLabelTexture, LABEL_ARC_RADIANS } from './labelTexture.js';
 import { createMaterial, MATERIALS } from './materials.js';
 import { createPart } from './part.js';
 
-const SEGMENT_COUNT = 160;
+const SEGMENT_COUNT = 96;
 const NECK_HEIGHT = 11;
 const LABEL_AZIMUTH = THREE.MathUtils.degToRad(2 - FRONT_YAW_DEGREES);
 
@@ -78,9 +78,9 @@ export function createCylinderPart({ cylinder, valve }, strapMeshes) {
 
 export function createLabelPart(design, model) {
   const { bottomY, height } = design.label;
-  const radius = design.cylinder.radius + 0.25;
+  const radius = design.cylinder.radius + 0.3;
   const startAngle = LABEL_AZIMUTH - LABEL_ARC_RADIANS / 2;
-  const geometry = new THREE.CylinderGeometry(radius, radius, height, 110, 1, true, startAngle, LABEL_ARC_RADIANS);
+  const geometry = new THREE.CylinderGeometry(radius, radius, height, 64, 1, true, startAngle, LABEL_ARC_RADIANS);
   const material = createMaterial({
     map: createLabelTexture(design, model),
     color: '#e4e4e4',

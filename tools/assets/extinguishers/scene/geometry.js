@@ -31,7 +31,7 @@ function createFilletPoints(previous, corner, next, filletRadius) {
 }
 
 /** Revolves `profile`, a list of [radius, y, filletRadius] ordered upward along the outer surface, around Y. */
-export function createLathe(profile, segmentCount = 48) {
+export function createLathe(profile, segmentCount = 32) {
   const corners = profile.map(([radius, y]) => new THREE.Vector2(radius, y));
   const points = corners.flatMap((corner, index) => {
     const filletRadius = profile[index][2] ?? DEFAULT_FILLET_RADIUS;
@@ -94,5 +94,5 @@ export function createBezierPath(controlPoints) {
 }
 
 export function createTube(path, radius) {
-  return new THREE.TubeGeometry(path, 220, radius, 24);
+  return new THREE.TubeGeometry(path, 120, radius, 18);
 }

@@ -126,7 +126,7 @@ export function createStrapMeshes(design) {
   return design.outlet.strapYs.flatMap((y, index) => {
     const bridgeLength = clearance - clipRadii[index] - 1;
     return [
-      createMesh(createLathe(bandProfile, 160), MATERIALS.aluminum, [0, y, 0]),
+      createMesh(createLathe(bandProfile, 96), MATERIALS.aluminum, [0, y, 0]),
       createMesh(createBox(4, 13, 18, 1.5), MATERIALS.stainless, [radius + 2, y, 0]),
       createMesh(createBox(bridgeLength, 10, 11, 1.5), MATERIALS.blackPlastic, [
         -radius - 0.5 - bridgeLength / 2,

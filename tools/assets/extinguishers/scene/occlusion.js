@@ -2,7 +2,7 @@
 // directions are baked once and serve every turntable frame.
 import * as THREE from 'three';
 
-const GRID_SIZE = 7;
+const GRID_SIZE = 6;
 const TILE_SIZE = 512;
 const DIRECTION_COUNT = GRID_SIZE ** 2;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
