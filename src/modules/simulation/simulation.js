@@ -33,6 +33,7 @@ export function createRunState({ scenario, model, agent, compatibility, mode }) 
     intensity: scenario.startIntensity,
     elapsedTickCount: 0,
     dischargeTickCount: 0,
+    firstDischargeIntensity: null,
     isPinOut: false,
     isPinSkipped: false,
     isDischarging: false,
@@ -47,6 +48,11 @@ export function createRunState({ scenario, model, agent, compatibility, mode }) 
 /** Returns the share of the charge (0 to 1) that remains. */
 export function getChargeRatio(runState) {
   return 1 - runState.dischargeTickCount / runState.chargeTickCount;
+}
+
+/** Returns the remaining charge in whole seconds, rounded up. */
+export function getChargeSeconds(runState) {
+  return Math.ceil((runState.chargeTickCount - runState.dischargeTickCount) / TICKS_PER_SECOND);
 }
 
 /** Returns `runState` ended for `endReason`. An ended state is returned unchanged. */
@@ -107,6 +113,7 @@ export function advanceRunState(runState, { isPinPulled, isSqueezing, aimPoint }
     intensity: roundToDecimals(runState.intensity + intensityChange, INTENSITY_DECIMAL_COUNT),
     elapsedTickCount: tickNumber,
     dischargeTickCount: runState.dischargeTickCount + (isDischarging ? 1 : 0),
+    firstDischargeIntensity: runState.firstDischargeIntensity ?? (isDischarging ? runState.intensity : null),
     isPinOut,
     isPinSkipped: runState.isPinSkipped || isPinSkippedNow,
     isDischarging,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { fireStills } from '../../../assets/stills';
+import { thumbnails } from '../../../assets/extinguishers';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Gradient } from '../../components/Gradient';
@@ -30,7 +30,7 @@ function Hero() {
           {t('onboarding.title')}
         </Heading>
       </View>
-      <Picture source={fireStills.A} contentFit="contain" style={styles.heroPicture} />
+      <Picture source={thumbnails.abc10lb} contentFit="contain" style={styles.heroPicture} />
     </View>
   );
 }

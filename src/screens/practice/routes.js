@@ -1,1 +1,8 @@
-export const practiceRoutes = [];
+import { PracticeRunScreen } from './PracticeRunScreen';
+import { PracticeSetupScreen } from './PracticeSetupScreen';
+
+export const practiceRoutes = [
+  { name: 'PracticeSetup', component: PracticeSetupScreen },
+  // The iOS back swipe would compete with aiming drags.
+  { name: 'PracticeRun', component: PracticeRunScreen, options: { gestureEnabled: false, animation: 'fade' } },
+];

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { thumbnails } from '../../../../assets/extinguishers';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ClassSymbol } from '../../../components/ClassSymbol';
+import { CompatibilityNote } from '../../../components/CompatibilityNote';
+import { Picture } from '../../../components/Picture';
+import { Text } from '../../../components/Text';
+import { colors, spacing } from '../../../components/theme';
+import { getAgent, getCompatibility, getModel, getRating } from '../../../modules/catalog/catalog';
+import { useLocalization } from '../../../modules/localization/useLocalization';
+import { CueList } from './CueList';
+import { StepPanel } from './StepPanel';
+
+/** Shows what a real label shows: the agent and its class symbols. */
+function ModelCard({ model, classCode, onPress }) {
+  const { t, localize } = useLocalization();
+  const agent = getAgent(model.agentId);
+  const { warning } = getCompatibility(agent.id, classCode);
+  const label = t('practice.choice.modelLabel', { name: localize(agent.name), classes: agent.classes.join(', ') });
+  return (
+    <Card label={warning ? `${label} ${localize(warning)}` : label} onPress={onPress} style={styles.card}>
+      <Picture source={thumbnails[model.id]} contentFit="contain" style={styles.thumbnail} />
+      <View style={styles.symbols}>
+        {agent.classes.map((code) => (
+          <ClassSymbol key={code} classCode={code} size={22} />
+        ))}
+      </View>
+      <Text variant="captionStrong" isCentered maxFontSizeMultiplier={1.3}>
+        {localize(agent.name)}
+      </Text>
+      {warning && (
+        <Text variant="caption" color="warning" isCentered maxFontSizeMultiplier={1.3}>
+          {localize(warning)}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function ChoiceFeedback({ model, classCode, onConfirm, onChooseAgain }) {
+  const { t } = useLocalization();
+  const isRated = getRating(getCompatibility(model.agentId, classCode)) === 'rated';
+  const actions = isRated ? (
+    <Button label={t('common.continue')} onPress={onConfirm} />
+  ) : (
+    <>
+      <Button label={t('practice.choice.chooseAgain')} onPress={onChooseAgain} />
+      <Button variant="secondary" label={t('practice.choice.seeWhatHappens')} onPress={onConfirm} />
+    </>
+  );
+  return (
+    <StepPanel
+      overline={t('practice.choice.overline')}
+      title={t(isRated ? 'practice.choice.ratedTitle' : 'practice.choice.wrongTitle')}
+      actions={actions}
+    >
+      <CompatibilityNote agentId={model.agentId} classCode={classCode} />
+    </StepPanel>
+  );
+}
+
+export function ExtinguisherStep({ scenario, isGuided, onChooseModel }) {
+  const { t, localize } = useLocalization();
+  const [reviewedModel, setReviewedModel] = useState(null);
+  if (reviewedModel !== null) {
+    return (
+      <ChoiceFeedback
+        model={reviewedModel}
+        classCode={scenario.classCode}
+        onConfirm={() => onChooseModel(reviewedModel)}
+        onChooseAgain={() => setReviewedModel(null)}
+      />
+    );
+  }
+
+  const selectModel = isGuided ? setReviewedModel : onChooseModel;
+  const cue = scenario.briefing
+    ? { icon: 'info', text: localize(scenario.briefing) }
+    : { icon: 'fire', text: localize(scenario.fireDescription) };
+  const actions = (
+    <View style={styles.row}>
+      {scenario.offeredModels.map(getModel).map((model) => (
+        <ModelCard key={model.id} model={model} classCode={scenario.classCode} onPress={() => selectModel(model)} />
+      ))}
+    </View>
+  );
+  return (
+    <StepPanel overline={t('practice.choice.overline')} title={t('practice.choice.question')} actions={actions}>
+      <CueList cues={[cue]} />
+    </StepPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  card: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.raisedSurface,
+  },
+  thumbnail: { width: '100%', maxHeight: 190, aspectRatio: 0.85 },
+  symbols: { flexDirection: 'row', gap: 2 },
+});

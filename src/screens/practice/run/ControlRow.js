@@ -1,0 +1,133 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Icon } from '../../../components/Icon';
+import { ProgressRing } from '../../../components/ProgressRing';
+import { colors, radii, spacing } from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import { getChargeSeconds } from '../../../modules/simulation/simulation';
+import { clamp } from '../../../utils/numbers';
+import { getActivationProps } from './getActivationProps';
+import { HudText } from './HudText';
+import { useRunSnapshot } from './useRunSnapshot';
+
+const selectIsSqueezing = (snapshot) => snapshot.isSqueezing;
+const selectIsPinPulled = (snapshot) => snapshot.isPinPulled;
+const selectChargeSeconds = (snapshot) => getChargeSeconds(snapshot.runState);
+
+function SqueezeButton({ controller, gesture, size }) {
+  const { t } = useTranslation();
+  const isSqueezing = useRunSnapshot(controller, selectIsSqueezing);
+  const label = t(isSqueezing ? 'practice.controls.release' : 'practice.controls.squeeze');
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        style={[styles.squeezeHalo, { width: size, height: size }]}
+        {...getActivationProps(label, controller.toggleSqueezeLatch)}
+      >
+        <View style={[styles.squeezeFace, isSqueezing && styles.pressedSqueezeFace]}>
+          <Icon name="hand-fist-fill" color="onAccent" size={28} />
+          <HudText variant="bodyStrong" color="onAccent">
+            {label}
+          </HudText>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** The pin button, and once the pin is out, the aiming hint in its place. */
+function PinControl({ controller, isEnabled }) {
+  const { t } = useTranslation();
+  const isPinPulled = useRunSnapshot(controller, selectIsPinPulled);
+  if (isPinPulled) {
+    return (
+      <View aria-hidden style={styles.aimHint}>
+        <Icon name="hand-swipe-right" size={26} />
+        <HudText isCentered>{t('practice.controls.dragToAim')}</HudText>
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      label={t('practice.controls.pull')}
+      disabled={!isEnabled}
+      onPress={controller.pullPin}
+      style={styles.pin}
+    >
+      <Icon name="hand-grabbing" color="background" />
+      <HudText color="background" isCentered maxFontSizeMultiplier={1.1}>
+        {t('practice.controls.pull')}
+      </HudText>
+    </Touchable>
+  );
+}
+
+function ChargeFigure({ controller }) {
+  const { t } = useTranslation();
+  const seconds = useRunSnapshot(controller, selectChargeSeconds);
+  return (
+    <HudText variant="title" maxFontSizeMultiplier={1.1}>
+      {t('practice.hud.chargeSeconds', { seconds })}
+    </HudText>
+  );
+}
+
+function ChargeGauge({ run, size }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible style={styles.chargeGauge}>
+      <ProgressRing progress={run.values.chargeRatio} size={size} thickness={6} color="success">
+        <ChargeFigure controller={run.controller} />
+        <HudText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.1}>
+          {t('practice.hud.charge')}
+        </HudText>
+      </ProgressRing>
+    </View>
+  );
+}
+
+export function ControlRow({ run, squeezeGesture, isEnabled }) {
+  const { width } = useSafeAreaFrame();
+  const squeezeSize = clamp(Math.round(width * 0.32), 100, 132);
+  return (
+    <View aria-hidden={!isEnabled} style={styles.row}>
+      <SqueezeButton controller={run.controller} gesture={squeezeGesture} size={squeezeSize} />
+      <PinControl controller={run.controller} isEnabled={isEnabled} />
+      <ChargeGauge run={run} size={2 * Math.round(squeezeSize * 0.35)} />
+    </View>
+  );
+}
+
+const centered = { alignItems: 'center', justifyContent: 'center' };
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  squeezeHalo: { padding: 6, borderRadius: radii.full, backgroundColor: 'rgba(255, 122, 51, 0.3)' },
+  squeezeFace: { ...centered, flex: 1, borderRadius: radii.full, backgroundColor: colors.accent },
+  pressedSqueezeFace: { backgroundColor: colors.warning, transform: [{ scale: 0.92 }] },
+  pin: {
+    ...centered,
+    flexShrink: 1,
+    width: 104,
+    minHeight: 72,
+    padding: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+  },
+  aimHint: { ...centered, flexShrink: 1, opacity: 0.85, pointerEvents: 'none' },
+  chargeGauge: {
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.overlay,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { OneFingerSwitch } from './OneFingerSwitch';
+import { OverlayCard } from './OverlayCard';
+import { StartButton } from './StartButton';
+
+/** The paused state, which explains `interruption` where there is one. `onResume` is absent before the run starts. */
+export function PauseCard({ interruption, sceneImages, onResume, onUseScreenScene, onQuit }) {
+  const { t } = useTranslation();
+
+  function resumeRun() {
+    interruption?.onResume();
+    onResume?.();
+  }
+
+  const actions = (
+    <>
+      <StartButton
+        sceneImages={sceneImages}
+        label={t('practice.pause.resume')}
+        isDisabled={interruption?.canResume === false}
+        onPress={resumeRun}
+      />
+      {interruption && <Button variant="secondary" label={t('common.useScreenScene')} onPress={onUseScreenScene} />}
+      <Button variant="plain" isCompact label={t('practice.pause.quit')} onPress={onQuit} />
+    </>
+  );
+  return (
+    <OverlayCard title={interruption?.title ?? t('practice.pause.title')} actions={actions}>
+      <Text color="secondaryText">{interruption?.message ?? t('practice.pause.message')}</Text>
+      {interruption === null && <OneFingerSwitch />}
+    </OverlayCard>
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { getAgent, getCompatibility } from '../../../modules/catalog/catalog';
+import { createRunController } from '../../../modules/simulation/createRunController';
+import { createRunState } from '../../../modules/simulation/simulation';
+import { useServices } from '../../../services/ServicesContext';
+import { getScreenFireFrame } from '../scene/sceneLayout';
+import { useAim } from './useAim';
+import { useRunAnnouncements } from './useRunAnnouncements';
+import { useRunHaptics } from './useRunHaptics';
+import { useRunValues } from './useRunValues';
+
+/** Returns the shared value that locates the fire on screen. While `isSpatial`, the spatial stage writes it. */
+function useFireFrame({ width, height }, isSpatial) {
+  const fireFrame = useSharedValue(getScreenFireFrame({ width, height }));
+  useLayoutEffect(() => {
+    if (!isSpatial) {
+      fireFrame.set(getScreenFireFrame({ width, height }));
+    }
+  }, [fireFrame, width, height, isSpatial]);
+  return fireFrame;
+}
+
+/** Pauses the run when the app leaves the foreground, while `isHeld`, and on unmount. */
+function useAutomaticPause(controller, isHeld) {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') {
+        controller?.pauseRun();
+      }
+    });
+    return () => {
+      subscription.remove();
+      controller?.pauseRun();
+    };
+  }, [controller]);
+
+  useEffect(() => {
+    if (isHeld) {
+      controller?.pauseRun();
+    }
+  }, [controller, isHeld]);
+}
+
+/**
+ * Connects a run to the clock, the aim, haptics and the screen reader. `controller` is null until `model` is chosen.
+ * `onEnd({ runState, debriefTrace })` is called once, when the run ends.
+ */
+export function usePracticeRun({ mode, scenario, model, viewport, isSpatial, isAimAssisted, isHeld, onEnd }) {
+  const { timer } = useServices();
+  const fireFrame = useFireFrame(viewport, isSpatial);
+  const aim = useAim(isAimAssisted);
+
+  const controller = useMemo(() => {
+    if (model === null) {
+      return null;
+    }
+    const agent = getAgent(model.agentId);
+    const compatibility = getCompatibility(agent.id, scenario.classCode);
+    return createRunController({
+      initialRunState: createRunState({ scenario, model, agent, compatibility, mode }),
+      timer,
+      // A fire that is out of the camera's view cannot be hit.
+      getAimPoint: () => (fireFrame.get().isVisible ? aim.aimPoint.get() : null),
+    });
+  }, [mode, scenario, model, timer, fireFrame, aim]);
+
+  const values = useRunValues({ controller, scenario, aimPoint: aim.aimPoint });
+  useAutomaticPause(controller, isHeld);
+  useRunHaptics(controller);
+  useRunAnnouncements(controller);
+
+  const handleEvent = useEffectEvent((eventName) => {
+    if (eventName === 'ended') {
+      onEnd({ runState: controller.getRunState(), debriefTrace: controller.getDebriefTrace() });
+    }
+  });
+  useEffect(() => controller?.subscribe((eventName) => handleEvent(eventName)), [controller]);
+
+  return useMemo(() => {
+    const handInput = {
+      setAimPoint: aim.setAimPoint,
+      setSqueezing: (isSqueezing) => controller.setSqueezing('hand', isSqueezing),
+    };
+    return { controller, aim, values, fireFrame, handInput };
+  }, [controller, aim, values, fireFrame]);
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../../components/Text';
+import { ChoiceGroup } from './ChoiceGroup';
+import { LabeledTile } from './LabeledTile';
+
+const ICON_BY_ENVIRONMENT = { screen: 'device-mobile', spatial: 'cube-focus' };
+
+export function EnvironmentChoice({ environment, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <ChoiceGroup title={t('practice.setup.environment')}>
+      {Object.entries(ICON_BY_ENVIRONMENT).map(([option, icon]) => (
+        <LabeledTile
+          key={option}
+          icon={icon}
+          label={t(`common.environments.${option}`)}
+          isSelected={option === environment}
+          onPress={() => onChange(option)}
+        />
+      ))}
+      {environment === 'spatial' && (
+        <Text variant="caption" color="secondaryText" style={{ width: '100%' }}>
+          {t('practice.setup.spatialHint')}
+        </Text>
+      )}
+    </ChoiceGroup>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useHistory } from '../../modules/history/useHistory';
+import { createPracticeAttempt } from '../../modules/scoring/createPracticeAttempt';
+import { getRunFactors, TICKS_PER_SECOND } from '../../modules/simulation/simulation';
+import { useServices } from '../../services/ServicesContext';
+import { ENDING_DURATION_MS } from './scene/PracticeScene';
+
+function describeRun({ model, runState }) {
+  const { outcome, endReason, isPinSkipped } = runState;
+  return { model, outcome, endReason, isPinSkipped, factors: getRunFactors(runState) };
+}
+
+/**
+ * Gives the attempt its id, and returns `completeAttempt(decisions, runResult)`, which saves the attempt and then opens
+ * Result. `runResult` is `{ model, runState, debriefTrace }`, or null where no simulation ran.
+ */
+export function useAttemptCompletion({ mode, scenario, environment, isAimAssisted, isScenarioRandom }) {
+  const navigation = useNavigation();
+  const { system, timer } = useServices();
+  const { saveAttempt } = useHistory();
+  const [{ id, startedAt, startTimeMs }] = useState(() => ({
+    id: system.createId(),
+    startedAt: system.getCurrentDate().toISOString(),
+    startTimeMs: timer.getMonotonicTimeMs(),
+  }));
+  const [resultDelayMs, setResultDelayMs] = useState(null);
+
+  useEffect(() => {
+    if (resultDelayMs !== null) {
+      const timeoutId = setTimeout(() => navigation.replace('Result', { attemptId: id }), resultDelayMs);
+      return () => clearTimeout(timeoutId);
+    }
+  }, [navigation, id, resultDelayMs]);
+
+  function completeAttempt(decisions, runResult) {
+    const durationSec = runResult
+      ? runResult.runState.elapsedTickCount / TICKS_PER_SECOND
+      : Math.round((timer.getMonotonicTimeMs() - startTimeMs) / 1000);
+    const run = runResult && describeRun(runResult);
+    const setup = { mode, scenario, environment, isAimAssisted, isScenarioRandom };
+    saveAttempt(
+      createPracticeAttempt({ id, startedAt, durationSec, ...setup, decisions, run }),
+      runResult?.debriefTrace,
+    );
+    // The scene plays the ending first, unless the learner has left the fire.
+    setResultDelayMs(run === null || run.endReason === 'learnerLeft' ? 0 : ENDING_DURATION_MS);
+  }
+
+  return { isCompleted: resultDelayMs !== null, completeAttempt };
+}
