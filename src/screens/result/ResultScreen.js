@@ -32,7 +32,7 @@ export function ResultScreen({ route }) {
       }
     >
       <OutcomeCard attempt={attempt} />
-      {hasWriteFailed && <SaveFailureNotice message={t('result.saveFailed')} onRetry={retrySave} />}
+      {hasWriteFailed && <SaveFailureNotice message={t('history.saveFailed')} onRetry={retrySave} />}
       <AttemptReport
         attempt={attempt}
         debriefTrace={getDebriefTrace(attempt.id)}
