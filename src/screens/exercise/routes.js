@@ -1,1 +1,3 @@
-export const exerciseRoutes = [];
+import { ExerciseScreen } from './ExerciseScreen';
+
+export const exerciseRoutes = [{ name: 'Exercise', component: ExerciseScreen }];

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { ClassSymbol } from '../../components/ClassSymbol';
+import { ListCard } from '../../components/ListCard';
+import { RatingMark } from '../../components/RatingMark';
+import { colors, radii } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { agents, fireClasses, getAgent, getCompatibility, getRating } from '../../modules/catalog/catalog';
+import { useLocalization } from '../../modules/localization/useLocalization';
+import { tableCellStyle, TableRow } from './TableRow';
+
+function CompatibilityCell({ compatibility, isSelected, onPress }) {
+  const { t, localize } = useLocalization();
+  const { agentId, classCode, reason, warning } = compatibility;
+  const rating = getRating(compatibility);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={t(`learn.verdicts.${rating}`, { agentName: localize(getAgent(agentId).name), classCode })}
+      accessibilityHint={[reason, warning]
+        .filter(Boolean)
+        .map((text) => localize(text))
+        .join(' ')}
+      onPress={onPress}
+      style={[styles.cell, isSelected && styles.selected]}
+    >
+      <RatingMark rating={rating} hasWarning={warning !== null} />
+    </Touchable>
+  );
+}
+
+/** The table of agents by fire classes. `selection` and the argument of `onSelect` are compatibility records. */
+export function CompatibilityTable({ selection, onSelect }) {
+  const { t, localize } = useLocalization();
+  return (
+    <ListCard role="radiogroup" aria-label={t('learn.compare.heading')}>
+      <TableRow>
+        {fireClasses.map(({ code }) => (
+          <View key={code} style={tableCellStyle}>
+            <ClassSymbol classCode={code} size={30} />
+          </View>
+        ))}
+      </TableRow>
+      {agents.map((agent) => (
+        <TableRow key={agent.id} label={localize(agent.name)}>
+          {fireClasses.map(({ code }) => {
+            const compatibility = getCompatibility(agent.id, code);
+            return (
+              <CompatibilityCell
+                key={code}
+                compatibility={compatibility}
+                isSelected={compatibility === selection}
+                onPress={() => onSelect(compatibility)}
+              />
+            );
+          })}
+        </TableRow>
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { ...tableCellStyle, borderRadius: radii.small, borderWidth: 2, borderColor: 'transparent' },
+  selected: { borderColor: colors.text, backgroundColor: colors.raisedSurface },
+});
