@@ -31,7 +31,7 @@ function fitFrame(room) {
   return {
     width: Math.round(width * FUEL_WIDTH_PIXELS),
     height: Math.round(height * FUEL_WIDTH_PIXELS),
-    sampleCount: 24,
+    sampleCount: 16,
     isTransparent: true,
     subjectY: -top / height,
     subjectWidth: 1 / width,

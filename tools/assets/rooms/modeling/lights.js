@@ -1,4 +1,4 @@
-import { Color, Matrix4 } from 'three';
+import { Color } from 'three';
 import { createLookAtMatrix } from '../rendering/camera.js';
 
 // y and radius are in fire widths.
@@ -27,7 +27,7 @@ export function createAreaLight({ position, target, size, color, power }) {
 export function createFireLights(fuel, { color = '#ff8c3a', power }) {
   return FLAME_SPHERES.map(({ y, radius, powerShare }) => ({
     isFire: true,
-    matrix: new Matrix4().makeTranslation(0, fuel.y + fuel.width * y, 0).toArray(),
+    position: [0, fuel.y + fuel.width * y, 0],
     radius: fuel.width * radius,
     color: toLinearColor(color),
     power: power * powerShare,

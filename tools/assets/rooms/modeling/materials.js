@@ -1,10 +1,18 @@
 import { toLinearColor } from './lights.js';
 import { textures } from './textures.js';
 
-const DEFAULTS = { roughness: 0.5, metalness: 0, clearcoat: 0, emission: 0, bumpHeight: 0, isShadowCatcher: false };
+const DEFAULTS = {
+  roughness: 0.5,
+  metalness: 0,
+  texture: null,
+  textureSize: 0,
+  emission: 0,
+  bumpHeight: 0,
+  isShadowCatcher: false,
+};
 
 /**
- * Describes a surface for blender/materials.py. `options.texture` is SVG markup: it repeats every
+ * Describes a surface for the tracer. `options.texture` is SVG markup: it repeats every
  * `options.textureSize` meters, or covers the mesh's own UVs where there is no textureSize.
  */
 export function createMaterial(color, options) {

@@ -1,7 +1,8 @@
-// Bindings to the C API of Open Image Denoise 2, which Debian's Blender is built without.
+// Bindings to the C API of Open Image Denoise 2.
 import koffi from 'koffi';
 
 const DEVICE_TYPE_CPU = 1;
+const QUALITY_BALANCED = 5;
 const FORMAT_FLOAT3 = 3;
 const PIXEL_BYTE_COUNT = 4 * Float32Array.BYTES_PER_ELEMENT;
 
@@ -12,6 +13,7 @@ const getDeviceError = library.func('int oidnGetDeviceError(void *device, _Out_ 
 const releaseDevice = library.func('void oidnReleaseDevice(void *device)');
 const newFilter = library.func('void *oidnNewFilter(void *device, const char *type)');
 const setFilterBool = library.func('void oidnSetFilterBool(void *filter, const char *name, bool value)');
+const setFilterInt = library.func('void oidnSetFilterInt(void *filter, const char *name, int value)');
 const setFilterImage = library.func(
   'void oidnSetSharedFilterImage(void *filter, const char *name, void *pixels, int format, size_t width, size_t height, size_t byteOffset, size_t pixelByteStride, size_t rowByteStride)',
 );
@@ -29,6 +31,7 @@ export function denoiseImage(color, { albedo, normal, width, height }) {
     setFilterImage(filter, name, pixels, FORMAT_FLOAT3, width, height, 0, PIXEL_BYTE_COUNT, PIXEL_BYTE_COUNT * width);
   }
   setFilterBool(filter, 'hdr', true);
+  setFilterInt(filter, 'quality', QUALITY_BALANCED);
   commitFilter(filter);
   executeFilter(filter);
 

@@ -1,74 +1,61 @@
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { mergeModel } from '../tracer/packModel.js';
+import { tracePasses } from '../tracer/tracePasses.js';
 import { prepareCacheDirectory } from './cache.js';
 import { denoiseImage } from './denoise.js';
-import { exportModel } from './exportModel.js';
 
-const SCRIPT_PATH = path.join(import.meta.dirname, '../blender/render_scene.py');
-const BLENDER_ARGUMENTS = ['--background', '--python-exit-code', '1', '--python', SCRIPT_PATH];
+const ALPHA_CHANNEL = 3;
 
-function getBufferPath(directory, name) {
-  return path.join(directory, `${name}.f32`);
-}
-
-function readBuffers(directory, names) {
-  return Promise.all(
-    names.map(async (name) => new Float32Array((await readFile(getBufferPath(directory, name))).buffer)),
-  );
-}
-
-/** Returns the noisy combined, fire, albedo and normal passes. */
-async function runBlender(job, objText, parentDirectory) {
-  const jobDirectory = await mkdtemp(path.join(parentDirectory, 'job'));
-  await writeFile(path.join(jobDirectory, 'scene.json'), JSON.stringify(job));
-  await writeFile(path.join(jobDirectory, 'scene.obj'), objText);
-  await promisify(execFile)('blender', [...BLENDER_ARGUMENTS, '--', jobDirectory], { maxBuffer: Infinity });
-  const passes = await readBuffers(jobDirectory, ['combined', 'fire', 'albedo', 'normal']);
-  await rm(jobDirectory, { recursive: true });
-  return passes;
+async function readFloats(filePath) {
+  return new Float32Array((await readFile(filePath)).buffer);
 }
 
 /** A contact shadow is in the alpha channel, and is as noisy as the color. Mutates `pixels`. */
 function denoiseAlpha(pixels, guides) {
-  const grayscale = denoiseImage(
-    pixels.map((_, index) => pixels[index - (index % 4) + 3]),
-    guides,
-  );
+  const grayscale = pixels.map((_, index) => pixels[index - (index % 4) + ALPHA_CHANNEL]);
+  const denoisedGrayscale = denoiseImage(grayscale, guides);
   for (let offset = 0; offset < pixels.length; offset += 4) {
-    pixels[offset + 3] = grayscale[offset];
+    pixels[offset + ALPHA_CHANNEL] = denoisedGrayscale[offset];
   }
 }
 
-function denoisePasses([combined, fire, albedo, normal], { width, height, isTransparent, lights }) {
-  const guides = { albedo, normal, width, height };
-  const room = denoiseImage(
-    combined.map((value, index) => (index % 4 === 3 ? value : value - fire[index])),
-    guides,
-  );
+function denoisePasses(passes, { width, height, isTransparent, lights }) {
+  const guides = { albedo: passes.albedo, normal: passes.normal, width, height };
+  const room = denoiseImage(passes.room, guides);
   if (isTransparent) {
     denoiseAlpha(room, guides);
   }
-  return { room, fire: lights.some((light) => light.isFire) ? denoiseImage(fire, guides) : fire };
+  return { room, fire: lights.some((light) => light.isFire) ? denoiseImage(passes.fire, guides) : passes.fire };
 }
 
 /**
- * Path-traces `model`, unless the cache has the same job. Returns the room light (with alpha) and the firelight as
+ * Path-traces `model`, unless the cache has the same scene. Returns the room light (with alpha) and the firelight as
  * separate linear RGBA buffers. `frame` is `{ width, height, sampleCount, isTransparent }`.
  */
 export async function traceScene({ model, lights, ambientColor, camera, frame }) {
   const { width, height, sampleCount, isTransparent = false } = frame;
-  const { objText, materials } = await exportModel(model);
-  const job = { width, height, sampleCount, isTransparent, camera, lights, ambientColor, materials };
-  const cacheDirectory = prepareCacheDirectory(JSON.stringify(job) + objText);
+  const { matrix, focalLength, shiftY } = camera;
+  const settings = {
+    width,
+    height,
+    sampleCount,
+    isTransparent,
+    lights,
+    ambientColor,
+    camera: { matrix, focalLength, shiftY },
+  };
+  const mergedModel = mergeModel(model);
+  const vertexArrays = Object.values(mergedModel.geometry.attributes).map((attribute) => attribute.array);
+  const cacheDirectory = prepareCacheDirectory(JSON.stringify([settings, mergedModel.materials]), ...vertexArrays);
+  const roomPath = path.join(cacheDirectory, 'room.f32');
+  const firePath = path.join(cacheDirectory, 'fire.f32');
 
-  if (!existsSync(getBufferPath(cacheDirectory, 'fire'))) {
-    const buffers = denoisePasses(await runBlender(job, objText, cacheDirectory), job);
-    await writeFile(getBufferPath(cacheDirectory, 'room'), buffers.room);
-    await writeFile(getBufferPath(cacheDirectory, 'fire'), buffers.fire);
+  if (!existsSync(firePath)) {
+    const { room, fire } = denoisePasses(await tracePasses(mergedModel, settings), settings);
+    await writeFile(roomPath, room);
+    await writeFile(firePath, fire);
   }
-  const [room, fire] = await readBuffers(cacheDirectory, ['room', 'fire']);
-  return { width, height, room, fire };
+  return { width, height, room: await readFloats(roomPath), fire: await readFloats(firePath) };
 }

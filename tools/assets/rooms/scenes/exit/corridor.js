@@ -7,7 +7,9 @@ import {
   createBox,
   createCylinder,
   createDecal,
+  createEllipsoid,
   createGroup,
+  createPlate,
   mirrorItem,
 } from '../../modeling/shapes.js';
 import { textures } from '../../modeling/textures.js';
@@ -32,6 +34,26 @@ function createWall(length, position, yaw) {
   ]);
 }
 
+/** A manual pull station, with its bell above it. */
+function createFireAlarm(position) {
+  return createGroup({ position }, [
+    createPlate(materials.red, [0.11, 0.14, 0.04], [0, 0, 0], { bevel: 0.006 }),
+    createPlate(materials.white, [0.07, 0.03, 0.05], [0, 0, 0], { bevel: 0.004 }),
+    createCylinder(materials.galvanized, 0.008, 0.7, [0, 0.07, 0.01]),
+    createEllipsoid(materials.red, [0.085, 0.085, 0.05], [0, 0.8, 0.02]),
+  ]);
+}
+
+function createNoticeBoard(position) {
+  return createGroup({ position, yaw: -QUARTER_TURN }, [
+    createPlate(materials.galvanized, [1, 0.66, 0.02], [0, 0, 0]),
+    createPlate(materials.castIron, [0.95, 0.61, 0.022], [0, 0, 0]),
+    [0.08, -0.07, 0.04].map((y, index) =>
+      createPlate(materials.paper, [0.21, 0.29, 0.024], [(index - 1) * 0.29, y, 0], { rotation: [0, 0, y * 0.6] }),
+    ),
+  ]);
+}
+
 function createCorridor() {
   const middleZ = CORRIDOR_LENGTH / 2;
   return [
@@ -51,12 +73,14 @@ function createCorridor() {
     ]),
     createBox(createLamp('#eef5ff', 3), [1.1, 0.02, 0.25], [0, CEILING_HEIGHT - 0.02, 0.8]),
     createExitDoor([0, 0, 0]),
+    createFireAlarm([-0.88, 1.3, 0]),
+    createNoticeBoard([CORRIDOR_HALF_WIDTH, 1.6, 1.2]),
   ];
 }
 
 /** Both states share the corridor, lights and camera, so that only the obstruction tells them apart. */
 export const corridor = {
-  door: { y: 1.15, width: DOOR_SIZE[0] },
+  door: { y: 1.32, width: DOOR_SIZE[0] },
   viewpoint: { position: [0, 1.45, 4], targetY: 1.45 },
   createModel: (isBlocked) => createGroup({}, [createCorridor(), isBlocked ? createObstruction() : []]),
   ambientColor: toLinearColor('#b4caf0', 0.3),

@@ -19,8 +19,8 @@ import { createTire } from '../../props/workshop.js';
 const WIDTH = 1.62;
 const WHEEL_RADIUS = 0.31;
 
-const bodyPaint = createMaterial('#1c74c4', { roughness: 0.3, metalness: 0.3, clearcoat: 1 });
-const glass = createMaterial('#0c1620', { roughness: 0.05, clearcoat: 1 });
+const bodyPaint = createMaterial('#1c74c4', { roughness: 0.14, metalness: 0.15 });
+const glass = createMaterial('#0c1620', { roughness: 0.05 });
 const headlampLens = createLamp('#fff1d6', 1.5);
 
 /** The side view of the body, with the nose at x = 0 and a cut-out for each wheel. */

@@ -6,7 +6,7 @@ const TRAY_SIZE = [0.58, 0.1, 0.42];
 
 export const trayFuel = { y: 0.085, width: TRAY_SIZE[0] };
 
-const liquidFuel = createMaterial('#5a3608', { roughness: 0.06, clearcoat: 1 });
+const liquidFuel = createMaterial('#8a5a14', { roughness: 0.06, metalness: 0.45 });
 
 export function createFuelTray() {
   const [width, , depth] = TRAY_SIZE;

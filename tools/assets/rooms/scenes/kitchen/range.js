@@ -18,7 +18,7 @@ const PAN_HEIGHT = 0.1;
 
 export const panFuel = { y: GRATE_HEIGHT + PAN_HEIGHT, width: PAN_RADIUS * 2 };
 
-const cookingOil = createMaterial('#8a5208', { roughness: 0.07, clearcoat: 1 });
+const cookingOil = createMaterial('#9a640e', { roughness: 0.07, metalness: 0.55 });
 const ovenGlass = createMaterial('#0a0b0c', { roughness: 0.07 });
 
 function createBurner(x, z) {

@@ -2,7 +2,7 @@ import { createFabric, materials } from '../../modeling/materials.js';
 import { createBox, createCylinder, createGroup, createTube, mirrorItem, repeatItem } from '../../modeling/shapes.js';
 import { createCaster } from '../../props/clutter.js';
 
-const upholstery = createFabric('#5a5f78');
+const upholstery = createFabric('#586674');
 
 function createLeg(index) {
   return createGroup({ yaw: (index * Math.PI * 2) / 5 }, [

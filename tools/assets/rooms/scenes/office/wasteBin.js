@@ -12,7 +12,7 @@ const FLUTE_COUNT = 26;
 
 export const binFuel = { y: HEIGHT, width: RADIUS * 2 };
 
-const scorchedPaper = createMaterial('#d8c8a8', { roughness: 0.85, texture: textures.soot, textureSize: 0.35 });
+const scorchedPaper = createMaterial('#ecd2a8', { roughness: 0.85, texture: textures.soot, textureSize: 0.35 });
 
 function createFlutedWall() {
   const geometry = new CylinderGeometry(RADIUS, BASE_RADIUS, HEIGHT, FLUTE_COUNT * 6, 16, true);
