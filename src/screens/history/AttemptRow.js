@@ -11,6 +11,7 @@ import { useLocalization } from '../../modules/localization/useLocalization';
 import { getScoreTone, isAssessmentPassed, isWithdrawal } from '../../modules/scoring/attemptStatus';
 import { MAX_POINTS, MAX_SCORE } from '../../modules/scoring/scoring';
 
+const NO_BREAK_SPACE = '\u00A0';
 const SYMBOL_SIZE = 36;
 const MAX_SCORE_FONT_SCALE = 1.3;
 const KNOWN_OUTCOMES = [
@@ -64,7 +65,8 @@ export const AttemptRow = memo(function AttemptRow({ attempt }) {
 
   const classCode = findScenario(scenarioId)?.classCode;
   const title = KNOWN_OUTCOMES.includes(outcome) ? t(`common.outcomes.${outcome}`) : t('history.row.unknownOutcome');
-  const details = [getCategoryText(attempt, t), formatTime(startedAt)].filter(Boolean);
+  const time = formatTime(startedAt).replaceAll(' ', NO_BREAK_SPACE);
+  const details = [getCategoryText(attempt, t), time].filter(Boolean);
   const passLabel = isAssessmentPassed(attempt) && t('common.passedAssessment');
   const scoreLabel = isWithdrawal(attempt)
     ? t('history.row.decisionPoints', { score, maxPoints: MAX_POINTS.decisions })

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -15,7 +16,7 @@ function PracticeButton() {
 export function EmptyHistory() {
   const { t } = useTranslation();
   return (
-    <Screen>
+    <Screen contentStyle={styles.narrowColumn}>
       <EmptyState icon="clock-counter-clockwise" title={t('history.empty.title')} message={t('history.empty.message')}>
         <PracticeButton />
       </EmptyState>
@@ -43,3 +44,8 @@ export function EmptyFilter({ category, onShowAll }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Breaks the title into two balanced lines.
+  narrowColumn: { maxWidth: 336 },
+});

@@ -16,8 +16,8 @@ import { SettingsSection } from './SettingsSection';
 const ICON_BY_SETTING_NAME = {
   assistedAim: 'crosshair',
   oneFingerControl: 'hand-tap',
-  handTracking: 'hand',
   haptics: 'vibrate',
+  handTracking: 'hand',
 };
 
 const ICON_BY_ROUTE_NAME = { SafetyNoticeReview: 'shield-check', Privacy: 'lock-key', Licenses: 'file-text' };
@@ -48,6 +48,9 @@ export function SettingsScreen({ navigation }) {
             />
           ))}
         </ListCard>
+        <Text variant="caption" color="secondaryText">
+          {t('settings.handTrackingAvailability')}
+        </Text>
       </SettingsSection>
 
       <SettingsSection title={t('settings.sections.about')}>
