@@ -2,6 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from './theme';
 
+// FlashList mounts rows this many points beyond the viewport. Its default differs by platform.
+const DRAW_DISTANCE = 250;
 const NO_POSITION_ANCHORING = { disabled: true };
 
 /** A FlashList with the margins of a Screen. An item that is added at the top pushes the others down. */
@@ -15,6 +17,7 @@ export function VirtualizedColumn(listProps) {
   };
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
       contentContainerStyle={contentContainerStyle}
       {...listProps}

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 
-const ICON_BY_CATEGORY = { guided: 'compass', free: 'crosshair', assessment: 'exam', exercise: 'list-checks' };
+const ICON_BY_CATEGORY = { guided: 'crosshair', free: 'compass', assessment: 'exam', exercise: 'list-checks' };
 
 function PracticeButton() {
   const { t } = useTranslation();
