@@ -6,9 +6,9 @@ import { colors, radii, spacing } from './theme';
 const BADGE_SIZE = 28;
 
 /** A card of `steps`, each `{ title, body }`. `title` is optional. */
-export function NumberedList({ steps }) {
+export function NumberedList({ steps, style }) {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       {steps.map(({ title, body }, stepIndex) => (
         <View key={body} style={styles.step}>
           <View style={styles.badge}>

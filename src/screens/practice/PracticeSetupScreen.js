@@ -33,7 +33,12 @@ export function PracticeSetupScreen({ navigation, route }) {
   return (
     <Screen
       header={<ScreenHeader title={t(`practice.modeTitles.${mode}`)} />}
-      footer={<Button label={t('practice.setup.begin')} onPress={openRun} />}
+      footer={
+        <>
+          {isWorldTrackingSupported && <EnvironmentChoice environment={environment} onChange={setEnvironment} />}
+          <Button label={t('practice.setup.begin')} onPress={openRun} />
+        </>
+      }
     >
       <ScenarioChoice
         scenario={scenario}
@@ -41,7 +46,6 @@ export function PracticeSetupScreen({ navigation, route }) {
         onScenarioChange={setScenario}
         onRandomChange={setIsScenarioRandom}
       />
-      {isWorldTrackingSupported && <EnvironmentChoice environment={environment} onChange={setEnvironment} />}
       {!isAssessment && (
         <ListCard>
           <SwitchRow

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { thumbnails } from '../../../../assets/extinguishers';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ClassSymbol } from '../../../components/ClassSymbol';
+import { ClassSymbolRow } from '../../../components/ClassSymbolRow';
 import { CompatibilityNote } from '../../../components/CompatibilityNote';
 import { Picture } from '../../../components/Picture';
 import { Text } from '../../../components/Text';
 import { colors, spacing } from '../../../components/theme';
-import { getAgent, getCompatibility, getModel, getRating } from '../../../modules/catalog/catalog';
+import { getAgent, getCompatibility, getFireClass, getModel, getRating } from '../../../modules/catalog/catalog';
 import { useLocalization } from '../../../modules/localization/useLocalization';
 import { CueList } from './CueList';
 import { StepPanel } from './StepPanel';
@@ -22,11 +22,7 @@ function ModelCard({ model, classCode, onPress }) {
   return (
     <Card label={warning ? `${label} ${localize(warning)}` : label} onPress={onPress} style={styles.card}>
       <Picture source={thumbnails[model.id]} contentFit="contain" style={styles.thumbnail} />
-      <View style={styles.symbols}>
-        {agent.classes.map((code) => (
-          <ClassSymbol key={code} classCode={code} size={22} />
-        ))}
-      </View>
+      <ClassSymbolRow fireClasses={agent.classes.map(getFireClass)} size={22} />
       <Text variant="captionStrong" isCentered maxFontSizeMultiplier={1.3}>
         {localize(agent.name)}
       </Text>
@@ -104,5 +100,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raisedSurface,
   },
   thumbnail: { width: '100%', maxHeight: 190, aspectRatio: 0.85 },
-  symbols: { flexDirection: 'row', gap: 2 },
 });

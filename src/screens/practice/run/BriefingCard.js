@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { IconText } from '../../../components/IconText';
+import { NumberedList } from '../../../components/NumberedList';
 import { Text } from '../../../components/Text';
+import { spacing } from '../../../components/theme';
 import { useLocalization } from '../../../modules/localization/useLocalization';
 import { useSettings } from '../../../modules/settings/useSettings';
 import { OneFingerSwitch } from './OneFingerSwitch';
@@ -27,11 +30,7 @@ function SpecialistSteps({ agent }) {
       <Text variant="overline" color="accentText">
         {t(agent.passApplies ? 'practice.briefing.extraSteps' : 'practice.briefing.specialistSteps')}
       </Text>
-      {agent.specialistSteps.map((step, stepIndex) => (
-        <Text key={step.en} variant="caption">
-          {`${stepIndex + 1}. ${localize(step)}`}
-        </Text>
-      ))}
+      <NumberedList steps={agent.specialistSteps.map((step) => ({ body: localize(step) }))} style={styles.steps} />
     </>
   );
 }
@@ -59,3 +58,7 @@ export function BriefingCard({ model, agent, isGuided, technique, sceneImages, o
     </OverlayCard>
   );
 }
+
+const styles = StyleSheet.create({
+  steps: { padding: 0, gap: spacing.sm, borderRadius: 0 },
+});

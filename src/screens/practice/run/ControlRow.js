@@ -5,15 +5,14 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { colors, radii, spacing } from '../../../components/theme';
-import { Touchable } from '../../../components/Touchable';
 import { getChargeSeconds } from '../../../modules/simulation/simulation';
 import { clamp } from '../../../utils/numbers';
 import { getActivationProps } from './getActivationProps';
 import { HudText } from './HudText';
+import { PinControl } from './PinControl';
 import { useRunSnapshot } from './useRunSnapshot';
 
 const selectIsSqueezing = (snapshot) => snapshot.isSqueezing;
-const selectIsPinPulled = (snapshot) => snapshot.isPinPulled;
 const selectChargeSeconds = (snapshot) => getChargeSeconds(snapshot.runState);
 
 function SqueezeButton({ controller, gesture, size }) {
@@ -35,33 +34,6 @@ function SqueezeButton({ controller, gesture, size }) {
         </View>
       </View>
     </GestureDetector>
-  );
-}
-
-/** The pin button, and once the pin is out, the aiming hint in its place. */
-function PinControl({ controller, isEnabled }) {
-  const { t } = useTranslation();
-  const isPinPulled = useRunSnapshot(controller, selectIsPinPulled);
-  if (isPinPulled) {
-    return (
-      <View aria-hidden style={styles.aimHint}>
-        <Icon name="hand-swipe-right" size={26} />
-        <HudText isCentered>{t('practice.controls.dragToAim')}</HudText>
-      </View>
-    );
-  }
-  return (
-    <Touchable
-      label={t('practice.controls.pull')}
-      disabled={!isEnabled}
-      onPress={controller.pullPin}
-      style={styles.pin}
-    >
-      <Icon name="hand-grabbing" color="background" />
-      <HudText color="background" isCentered maxFontSizeMultiplier={1.1}>
-        {t('practice.controls.pull')}
-      </HudText>
-    </Touchable>
   );
 }
 
@@ -101,8 +73,6 @@ export function ControlRow({ run, squeezeGesture, isEnabled }) {
   );
 }
 
-const centered = { alignItems: 'center', justifyContent: 'center' };
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -112,18 +82,14 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   squeezeHalo: { padding: 6, borderRadius: radii.full, backgroundColor: 'rgba(255, 122, 51, 0.3)' },
-  squeezeFace: { ...centered, flex: 1, borderRadius: radii.full, backgroundColor: colors.accent },
-  pressedSqueezeFace: { backgroundColor: colors.warning, transform: [{ scale: 0.92 }] },
-  pin: {
-    ...centered,
-    flexShrink: 1,
-    width: 104,
-    minHeight: 72,
-    padding: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.text,
+  squeezeFace: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    flex: 1,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
   },
-  aimHint: { ...centered, flexShrink: 1, opacity: 0.85, pointerEvents: 'none' },
+  pressedSqueezeFace: { backgroundColor: colors.warning, transform: [{ scale: 0.92 }] },
   chargeGauge: {
     padding: spacing.xs,
     borderRadius: radii.full,

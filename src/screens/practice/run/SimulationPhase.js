@@ -49,15 +49,13 @@ export function SimulationPhase({ mode, scenario, model, run, sceneImages, inter
         <StatusRows run={run} status={status} onQuit={onQuit}>
           {isRunning && isGuided && <GuidedPrompt controller={controller} technique={technique} />}
         </StatusRows>
+        {isRunning && isGuided && <StepChips controller={controller} agent={agent} />}
         <View style={styles.stage}>
-          <View style={styles.controls}>
-            {isRunning && isGuided && <StepChips controller={controller} agent={agent} />}
-            {status === 'ended' ? (
-              <EndingBanner controller={controller} />
-            ) : (
-              <ControlRow run={run} squeezeGesture={squeezeGesture} isEnabled={isRunning} />
-            )}
-          </View>
+          {status === 'ended' ? (
+            <EndingBanner controller={controller} />
+          ) : (
+            <ControlRow run={run} squeezeGesture={squeezeGesture} isEnabled={isRunning} />
+          )}
           {status === 'ready' && !isInterrupted && (
             <BriefingCard
               model={model}
@@ -87,5 +85,4 @@ const styles = StyleSheet.create({
   bottomShade: { bottom: 0, left: 0, right: 0, height: 200, opacity: 0.8 },
   hud: { ...contentColumn, flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  controls: { gap: spacing.md, pointerEvents: 'box-none' },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/Text';
 import { ChoiceGroup } from './ChoiceGroup';
 import { LabeledTile } from './LabeledTile';
@@ -19,10 +20,14 @@ export function EnvironmentChoice({ environment, onChange }) {
         />
       ))}
       {environment === 'spatial' && (
-        <Text variant="caption" color="secondaryText" style={{ width: '100%' }}>
+        <Text variant="caption" color="secondaryText" style={styles.hint}>
           {t('practice.setup.spatialHint')}
         </Text>
       )}
     </ChoiceGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { width: '100%' },
+});

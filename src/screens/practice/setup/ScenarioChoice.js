@@ -110,9 +110,9 @@ export function ScenarioChoice({ scenario, isRandom, onScenarioChange, onRandomC
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: 150, justifyContent: 'flex-end' },
+  banner: { minHeight: 128, justifyContent: 'flex-end' },
   bannerShade: { top: 0, bottom: 0, left: 0, right: 0 },
-  bannerTexts: { padding: spacing.md, paddingTop: 88 },
+  bannerTexts: { padding: spacing.md, paddingTop: 64 },
   classTile: { flexBasis: 0, paddingHorizontal: 0 },
   scenarioTile: { justifyContent: 'flex-start' },
 });
