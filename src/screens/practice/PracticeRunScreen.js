@@ -43,12 +43,12 @@ export function PracticeRunScreen({ navigation, route }) {
   });
 
   const switchToScreenScene = () => setEnvironment('screen');
-  const renderScene = () => (
+  const renderScene = ({ hasExtinguisher = true } = {}) => (
     <SceneLayer
       scenario={scenario}
       model={model}
       environment={sceneEnvironment}
-      images={sceneImages.images}
+      images={hasExtinguisher ? sceneImages.images : { fire: sceneImages.images.fire }}
       viewport={viewport}
       run={run}
       coveredHeight={model === null ? panelHeight : 0}
@@ -82,9 +82,9 @@ export function PracticeRunScreen({ navigation, route }) {
       {model !== null && !isSpatial && renderSimulation()}
       {isSpatial && (
         <SpatialStage
-          scenario={scenario}
           model={model}
           viewport={viewport}
+          cameraPose={run.cameraPose}
           fireFrame={run.fireFrame}
           handInput={run.handInput}
           onFallbackToScreen={switchToScreenScene}

@@ -1,26 +1,15 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { getAgent, getCompatibility } from '../../../modules/catalog/catalog';
 import { createRunController } from '../../../modules/simulation/createRunController';
 import { createRunState } from '../../../modules/simulation/simulation';
 import { useServices } from '../../../services/ServicesContext';
-import { getScreenFireFrame } from '../scene/sceneLayout';
 import { useAim } from './useAim';
+import { useFireFrame } from './useFireFrame';
 import { useRunAnnouncements } from './useRunAnnouncements';
 import { useRunHaptics } from './useRunHaptics';
 import { useRunValues } from './useRunValues';
-
-/** Returns the shared value that locates the fire on screen. While `isSpatial`, the spatial stage writes it. */
-function useFireFrame({ width, height }, isSpatial) {
-  const fireFrame = useSharedValue(getScreenFireFrame({ width, height }));
-  useLayoutEffect(() => {
-    if (!isSpatial) {
-      fireFrame.set(getScreenFireFrame({ width, height }));
-    }
-  }, [fireFrame, width, height, isSpatial]);
-  return fireFrame;
-}
 
 /** Pauses the run when the app leaves the foreground, while `isHeld`, and on unmount. */
 function useAutomaticPause(controller, isHeld) {
@@ -49,7 +38,8 @@ function useAutomaticPause(controller, isHeld) {
  */
 export function usePracticeRun({ mode, scenario, model, viewport, isSpatial, isAimAssisted, isHeld, onEnd }) {
   const { timer } = useServices();
-  const fireFrame = useFireFrame(viewport, isSpatial);
+  const cameraPose = useSharedValue(null);
+  const fireFrame = useFireFrame({ classCode: scenario.classCode, viewport, isSpatial, cameraPose });
   const aim = useAim(isAimAssisted);
 
   const controller = useMemo(() => {
@@ -83,6 +73,6 @@ export function usePracticeRun({ mode, scenario, model, viewport, isSpatial, isA
       setAimPoint: aim.setAimPoint,
       setSqueezing: (isSqueezing) => controller.setSqueezing('hand', isSqueezing),
     };
-    return { controller, aim, values, fireFrame, handInput };
-  }, [controller, aim, values, fireFrame]);
+    return { controller, aim, values, cameraPose, fireFrame, handInput };
+  }, [controller, aim, values, cameraPose, fireFrame]);
 }

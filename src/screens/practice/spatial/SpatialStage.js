@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { colors } from '../../../components/theme';
 import { getCameraView } from '../../../modules/spatial/placement';
 import { useServices } from '../../../services/ServicesContext';
@@ -11,13 +10,12 @@ import { usePlacement } from './usePlacement';
 /**
  * Spatial practice, from the camera permission to the run over the live view. Unmounting it releases the camera.
  *
- * - `fireFrame` is a shared value that it sets on every camera pose.
+ * - `cameraPose` is a shared value that it sets on every camera frame, and `fireFrame` one that is derived from it.
  * - `handInput` is `{ setAimPoint, setSqueezing }`, called while hand tracking is on.
- * - `renderScene()` draws the fire once it is placed, and `renderSimulation({ interruption })` the run's controls.
+ * - `renderScene({ hasExtinguisher })` draws the placed fire, and `renderSimulation({ interruption })` the controls.
  */
-export function SpatialStage({ onFallbackToScreen, ...roomProps }) {
+export function SpatialStage({ cameraPose, onFallbackToScreen, ...roomProps }) {
   const { CameraPreview } = useServices().spatialSession;
-  const cameraPose = useSharedValue(null);
   const { placement, dispatch, isCameraActive } = usePlacement(cameraPose);
   const stepProps = { placement, dispatch, onFallbackToScreen };
 

@@ -1,9 +1,7 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
-import { burningObjects } from '../../../../assets/rooms';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSettings } from '../../../modules/settings/useSettings';
-import { getAnchoredFireFrame, getFuelDimensions } from '../../../modules/spatial/anchoredFire';
 import { canPlaceFire, isTrackingLost } from '../../../modules/spatial/placement';
 import { getSurfaceGridPositions } from '../../../modules/spatial/surfaceDots';
 import { useServices } from '../../../services/ServicesContext';
@@ -17,7 +15,6 @@ import { useSpatialCapabilities } from './useSpatialCapabilities';
 
 /** The live view with world tracking, and what is drawn over it. It stays mounted from the scan through the run. */
 export function TrackedRoom({
-  scenario,
   model,
   viewport,
   cameraPose,
@@ -42,11 +39,13 @@ export function TrackedRoom({
   const isHandTrackingEnabled = hasHandTracking && isRunning && isCameraActive && interruption === null;
   const applyJoints = useHandControl({ isEnabled: isHandTrackingEnabled, fireFrame, viewport, handInput });
 
-  const fuelDimensions = getFuelDimensions(burningObjects[scenario.classCode]);
-  useAnimatedReaction(
-    () => cameraPose.get(),
-    (pose) => fireFrame.set(getAnchoredFireFrame(pose, fuelDimensions, viewport)),
-  );
+  // While tracking is lost the last pose is stale, and a fire drawn from it would stick to the screen.
+  const isLost = isTrackingLost(placement);
+  useEffect(() => {
+    if (isLost) {
+      cameraPose.set(null);
+    }
+  }, [cameraPose, isLost]);
 
   function applyPlanes(planes) {
     const pose = cameraPose.get();
@@ -67,7 +66,7 @@ export function TrackedRoom({
     dispatch({ type: anchorPosition ? 'anchorPlaced' : 'placementMissed' });
   }
 
-  const isPlacementEnabled = canPlaceFire(placement) && !isTrackingLost(placement);
+  const isPlacementEnabled = canPlaceFire(placement) && !isLost;
   return (
     <>
       <TrackingView
@@ -84,7 +83,7 @@ export function TrackedRoom({
         style={StyleSheet.absoluteFill}
       />
       {isPlacementEnabled && <SurfaceDots gridPositions={gridPositions} cameraPose={cameraPose} viewport={viewport} />}
-      {placement.hasAnchor && renderScene()}
+      {placement.hasAnchor && renderScene({ hasExtinguisher: isRunning })}
       {placement.hasAnchor && <OutOfViewArrow cameraPose={cameraPose} fireFrame={fireFrame} viewport={viewport} />}
       {isPlacementEnabled && <PlacementTapArea hasCenterMark={!placement.hasAnchor} onTap={placeFire} />}
       {isRunning ? (
