@@ -4,4 +4,7 @@ import { createPreviewServices } from './createPreviewServices';
 
 const services = createPreviewServices();
 
+// For public/spatialControls.js and the Playwright tests.
+globalThis.fakeSpatialSession = services.spatialSession;
+
 registerRootComponent(() => <App services={services} />);

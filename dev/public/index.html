@@ -43,6 +43,8 @@
         }
       }
     </style>
+    <link rel="stylesheet" href="/spatialControls.css" />
+    <script src="/spatialControls.js" defer></script>
   </head>
   <body>
     <div id="root"></div>
