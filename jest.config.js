@@ -8,7 +8,7 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/test'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/checkWorklets.js', '<rootDir>/test/support/setUpJest.js'],
     // uuid and three ship only as ES modules.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(uuid|three|')),
   };
