@@ -1,10 +1,12 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { getScenario } from '../../modules/catalog/catalog';
 
-/** Returns the actions that leave Result, and sends Android back to Home instead of the finished run's set-up. */
+/** Returns the actions that leave Result, and sends Android back to Home, whichever screen is below Result. */
 export function useResultNavigation(attempt) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
 
-  usePreventRemove(true, ({ data: { action } }) => {
+  usePreventRemove(isFocused, ({ data: { action } }) => {
     navigation.dispatch(action.type === 'GO_BACK' ? StackActions.popTo('Home') : action);
   });
 
@@ -26,9 +28,14 @@ export function useResultNavigation(attempt) {
     });
   }
 
+  function createSetupAction() {
+    const { classCode } = getScenario(attempt.scenarioId);
+    return StackActions.replace('PracticeSetup', { mode: attempt.mode, classCode });
+  }
+
   return {
     goHome: () => dispatchWhileFocused(StackActions.popTo('Home')),
     retryAttempt: () => dispatchWhileFocused(createRetryAction()),
-    chooseScenario: () => dispatchWhileFocused(StackActions.popTo('PracticeSetup', { mode: attempt.mode })),
+    chooseScenario: () => dispatchWhileFocused(createSetupAction()),
   };
 }
