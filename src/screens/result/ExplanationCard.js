@@ -23,6 +23,7 @@ export function ExplanationCard({ attempt, scenario, agentId, action }) {
       {scenario && agentId && (
         <CompatibilityNote agentId={agentId} classCode={scenario.classCode} style={styles.note} />
       )}
+      {attempt.isPinSkipped && <Text>{t('result.explanation.pinSkipped')}</Text>}
       {action}
     </Card>
   );

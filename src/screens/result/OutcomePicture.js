@@ -45,8 +45,8 @@ export function OutcomePicture({ outcome, scenario, fadeColor }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 2.2, overflow: 'hidden' },
-  enlarged: { transform: [{ scale: 1.6 }] },
+  frame: { width: '100%', aspectRatio: 2, overflow: 'hidden' },
+  enlarged: { transform: [{ scale: 1.35 }] },
   heat: { top: 0, right: 0, bottom: 0, left: 0, opacity: 0.35 },
   fade: { right: 0, bottom: -1, left: 0, height: '55%' },
   stripes: {

@@ -28,13 +28,9 @@ function findEndExplanationId({ outcome, endReason }) {
   return END_REASONS.includes(endReason) ? endReason : null;
 }
 
-/** Returns the paragraphs of "What happened". */
+/** Returns the opening paragraphs of "What happened". */
 export function getExplanationIds(attempt, scenario) {
-  return [
-    findResponseExplanationId(attempt, scenario),
-    findEndExplanationId(attempt),
-    attempt.isPinSkipped && 'pinSkipped',
-  ].filter(Boolean);
+  return [findResponseExplanationId(attempt, scenario), findEndExplanationId(attempt)].filter(Boolean);
 }
 
 export function getTotalPoints({ decisions, agentChoice, technique, outcome }) {

@@ -19,7 +19,7 @@ async function waitForOutcome(app, titleKey) {
 async function withdrawFrom(app, scenarioId) {
   await beginPractice(app, { mode: 'free', scenarioId });
   await answerFirstDecisions(app, 'free');
-  await tapAnswers(app, ['practice.decisions.response.withdraw']);
+  await tapAnswers(app, ['practice.getOut']);
   await waitForOutcome(app, 'common.outcomes.withdrewCorrectly');
 }
 
@@ -63,7 +63,7 @@ export const resultStates = {
     await app.open();
     await beginPractice(app, { mode: 'guided', scenarioId: 'shopSpreading' });
     await answerFirstDecisions(app, 'guided');
-    await tapAnswers(app, ['practice.decisions.response.intervene', 'common.continue']);
+    await tapAnswers(app, ['practice.decisions.response.intervene']);
     await waitForOutcome(app, 'common.outcomes.criticalError');
   },
 
