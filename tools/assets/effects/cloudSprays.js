@@ -8,11 +8,11 @@ export const CLOUD_SPRAY_BOUNDS = { minX: -0.4, maxX: 0.4, minY: -0.04, maxY: 1.
 export const IMPACT_BOUNDS = { minX: -0.9, maxX: 0.9, minY: -0.6, maxY: 0.8 };
 
 export const AGENT_PALETTES = {
-  yellowPowder: { litColor: [255, 251, 222], shadowColor: [216, 198, 142], shadowStrength: 0.55 },
+  yellowPowder: { litColor: [255, 252, 228], shadowColor: [212, 196, 146], shadowStrength: 0.55 },
   whitePowder: { litColor: [255, 255, 252], shadowColor: [186, 187, 190], shadowStrength: 0.55 },
   fog: { litColor: [252, 255, 255], shadowColor: [186, 204, 224], shadowStrength: 0.55 },
   steam: { litColor: [250, 252, 255], shadowColor: [176, 186, 198], shadowStrength: 0.9 },
-  metalPowder: { litColor: [240, 232, 218], shadowColor: [150, 138, 124], shadowStrength: 0.9 },
+  metalPowder: { litColor: [232, 222, 206], shadowColor: [128, 116, 104], shadowStrength: 0.9 },
 };
 
 /** `outletRadius` and `spread` shape the cone, billows start at `breakupDistance`, and `grain` shows particles. */
@@ -55,7 +55,7 @@ export function drawImpactCloud(frame, phase, palette, density) {
     palette,
     getHalfDepth: () => 0.7,
     getDensity(x, y, z) {
-      const height = (y - 0.3 * x * x) * 1.55;
+      const height = (y - 0.2 * x * x) * (y > 0 ? 1.2 : 1.6);
       const distance = Math.sqrt(x * x + height * height + z * z * 1.4);
       if (distance > 0.95) {
         return 0;

@@ -1,19 +1,10 @@
 // What a dangerous agent does. Each sheet plays once. Units are fire widths from the center of the fuel.
+import { drawBlast } from './blast.js';
 import { drawFlame, FIRE_RAMP, FLAME_BOUNDS, FLAME_STYLES, METAL_RAMP } from './flames.js';
 import { Frame } from './Frame.js';
 import { drawGlow, GLOW_RAMPS } from './glow.js';
-import {
-  clamp,
-  createSeededList,
-  fadeOut,
-  getRandom,
-  getRandomOffset,
-  lerp,
-  mixColors,
-  sampleRamp,
-  smoothstep,
-} from './math.js';
-import { sampleBillows, sampleCurlX, sampleCurlY, sampleNoise } from './noise.js';
+import { clamp, createSeededList, fadeOut, getRandom, getRandomOffset, lerp, mixColors, smoothstep } from './math.js';
+import { sampleBillows, sampleNoise } from './noise.js';
 import { getVelocity } from './particles.js';
 import { COOLING_RAMPS, createBurningDrop, drawArc, drawBurningDrop, drawSpark } from './sparks.js';
 
@@ -22,56 +13,6 @@ export const ARC_FLASH_BOUNDS = { minX: -1.6, maxX: 1.6, minY: -2, maxY: 2.2 };
 export const POOL_BOUNDS = { minX: -1.6, maxX: 1.6, minY: -1.2, maxY: 1.4 };
 export const POOL_GROWTH_FRAME_COUNT = 22;
 export const POOL_LOOP_FRAME_COUNT = 20;
-
-const BLAST_SLICE_COUNT = 56;
-
-/** Returns how far inside a rising ball of burning gas, or the column that feeds it, a point is. */
-function getBlastDepth(x, y, z, { centerY, radius, columnRadius }) {
-  const ballDepth = radius - Math.sqrt(x * x + (y - centerY) ** 2 * 1.25 + z * z);
-  const columnDepth = columnRadius * (1 + 0.25 * y) - Math.sqrt(x * x + z * z) - Math.max(0, -y * 3, y - centerY);
-  return Math.max(ballDepth, columnDepth);
-}
-
-/** Draws the gas as lumps that are hottest in their creases, and cool to `smokeColor` as `progress` nears 1. */
-function drawBlast(frame, progress, { rise, maxRadius, ramp, smokeColor }) {
-  const growth = 1 - Math.exp(-progress * 5.5);
-  const shape = {
-    centerY: 0.2 + rise * (0.55 * growth + 0.5 * progress),
-    radius: 0.25 + (maxRadius - 0.25) * growth,
-    columnRadius: 0.44 * fadeOut(progress, 0.5, 1.1),
-  };
-  const heat = lerp(1.3, 0.85, smoothstep(progress, 0, 0.4)) - 0.95 * smoothstep(progress, 0.45, 1);
-  const noiseScale = 0.62 / (0.5 + shape.radius);
-  frame.drawShader((x, y) => {
-    const color = [0, 0, 0];
-    let transmittance = 1;
-    for (let slice = 0; slice < BLAST_SLICE_COUNT && transmittance > 0.02; slice++) {
-      const z = lerp(-shape.radius - 0.3, 0.2, slice / BLAST_SLICE_COUNT);
-      const depth = getBlastDepth(x, y, z, shape);
-      if (depth < -0.35) {
-        continue;
-      }
-      const [u, v, w] = [
-        x * noiseScale,
-        (y - shape.centerY) * noiseScale - progress * 0.45,
-        z * noiseScale + progress * 0.3,
-      ];
-      const [swirlU, swirlV] = [u + sampleCurlX(u, v, w) * 0.05, v + sampleCurlY(u, v, w) * 0.05];
-      const lumps =
-        sampleBillows(swirlU, swirlV, w) + 0.42 * sampleBillows(swirlU * 2.8, swirlV * 2.8 - progress, w * 2.8);
-      const lumpDepth = depth + lumps * lerp(0.35, 0.85, growth);
-      const opacity = smoothstep(lumpDepth, 0, 0.1) * 0.36;
-      const temperature = heat * (0.5 + lumpDepth * 3.2) - lumps * 1.25 * growth - 0.2 * progress;
-      const flameColor = sampleRamp(ramp, temperature).slice(0, 3);
-      const sliceColor = mixColors(smokeColor, flameColor, smoothstep(temperature, -0.25, 0.25));
-      sliceColor.forEach((value, channel) => (color[channel] += value * opacity * transmittance));
-      transmittance *= 1 - opacity;
-    }
-    const coverage = Math.max(1 - transmittance, 1e-6);
-    const envelope = fadeOut(progress, 0.72, 0.97) * fadeOut(y, 3, 3.4) * fadeOut(Math.abs(x), 1.45, 1.6);
-    return [...color.map((value) => value / coverage), coverage * envelope];
-  });
-}
 
 /** Returns `count` results of `createParticle()`, thrown before `lastLaunch` and each alive for `lifetime`. */
 function getBurstParticles(progress, { count, lastLaunch, lifetime }, createParticle) {
@@ -100,7 +41,13 @@ function drawDropBurst(frame, progress, maxSpeed) {
 
 /** Water flashes to steam under burning oil and throws it into the air. */
 export function drawFireball(frame, progress) {
-  drawBlast(frame, progress, { rise: 1.9, maxRadius: 1.3, ramp: FIRE_RAMP, smokeColor: [34, 22, 18] });
+  drawBlast(frame, progress, {
+    rise: 1.9,
+    maxRadius: 1.2,
+    brightness: 0.98,
+    ramp: FIRE_RAMP,
+    smokeColor: [34, 22, 18],
+  });
   drawDropBurst(frame, progress, 3.2);
 }
 
@@ -108,7 +55,13 @@ export function drawFireball(frame, progress) {
 export function drawMetalFlare(frame, progress) {
   const glowOpacity = smoothstep(progress, -0.03, 0.1) * fadeOut(progress, 0.35, 0.9);
   drawGlow(frame, GLOW_RAMPS.white, { center: { x: 0, y: 0.75 }, radius: 1.55, opacity: glowOpacity });
-  drawBlast(frame, progress, { rise: 1.25, maxRadius: 0.95, ramp: METAL_RAMP, smokeColor: [196, 194, 196] });
+  drawBlast(frame, progress, {
+    rise: 1.25,
+    maxRadius: 0.85,
+    brightness: 0.8,
+    ramp: METAL_RAMP,
+    smokeColor: [222, 220, 222],
+  });
   drawSparkBurst(frame, progress, { count: 420, maxAngle: 1.9, maxSpeed: 5, gravity: 2.3 });
 }
 
@@ -129,7 +82,7 @@ export function drawArcFlash(frame, progress) {
   const reach = smoothstep(progress, -0.04, 0.09);
   const opacity = fadeOut(progress, 0.5, 0.85);
   const seed = Math.floor(progress * 18) * 11 + 1;
-  drawGlow(frame, GLOW_RAMPS.electric, { radius: 1.6 * reach, opacity: 1.9 * fadeOut(progress, 0.15, 0.9) });
+  drawGlow(frame, GLOW_RAMPS.electric, { radius: 1.6 * reach, opacity: 1.3 * fadeOut(progress, 0.15, 0.9) });
   ARC_FLASH_ENDS.forEach(({ x, y }, index) => {
     drawArc(frame, origin, { x: x * reach, y: y * reach }, { seed: seed + index, radius: 0.012, opacity });
   });
@@ -140,7 +93,7 @@ export function drawArcFlash(frame, progress) {
     { seed: seed + 9, radius: 0.022, opacity },
   );
   drawSparkBurst(frame, progress, { count: 240, maxAngle: 3.6, maxSpeed: 2.6, gravity: 1.3 });
-  drawGlow(frame, GLOW_RAMPS.electric, { radius: 0.8 * reach, opacity: 2 * fadeOut(progress, 0.2, 0.75) });
+  drawGlow(frame, GLOW_RAMPS.white, { radius: 1.15 * reach, opacity: 1.5 * fadeOut(progress, 0.2, 0.75) });
 }
 
 const POOL = { centerY: -0.36, halfWidth: 1.32, halfHeight: 0.62 };
@@ -168,11 +121,11 @@ function getPoolFlames() {
       distance,
       x: Math.cos(index * 2.4) * distance * POOL.halfWidth,
       y: POOL.centerY + Math.sin(index * 2.4) * distance * POOL.halfHeight,
-      size: getRandom(0.34, 0.62) * (1.25 - 0.5 * distance),
+      size: getRandom(0.38, 0.66) * (1.25 - 0.5 * distance),
       frameOffset: Math.floor(getRandom(0, POOL_LOOP_FRAME_COUNT)),
     };
   })
-    .filter(({ x, y }) => Math.abs(x) > 0.62 || y < -0.52)
+    .filter(({ x, y }) => Math.abs(x) > 0.6 || y < -0.55)
     .sort((first, second) => second.y - first.y);
 }
 

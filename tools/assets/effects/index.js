@@ -4,7 +4,9 @@ import { prepareAssetPath, writeAssetIndex } from '../common/output.js';
 import { Frame } from './Frame.js';
 import { SHEET_DEFINITIONS } from './sheetDefinitions.js';
 
-const WEBP_OPTIONS = { quality: 80, alphaQuality: 80, smartSubsample: true };
+// Opacity takes most of the bytes. Motion hides its coarser steps, which would show as bands in a still.
+const ANIMATION_WEBP_OPTIONS = { quality: 76, alphaQuality: 75, smartSubsample: true };
+const STILL_WEBP_OPTIONS = { quality: 85, alphaQuality: 100, smartSubsample: true };
 
 function getFileName(sheetName) {
   return `${sheetName.replaceAll(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}.webp`;
@@ -25,7 +27,7 @@ async function writeSheet(sheetName, { layout, drawFrame }) {
   const size = { width: frameWidth * columnCount, height: frameHeight * Math.ceil(frameCount / columnCount) };
   const file = await sharp({ create: { ...size, channels: 4, background: 'transparent' } })
     .composite(tiles)
-    .webp(WEBP_OPTIONS)
+    .webp(frameCount === 1 ? STILL_WEBP_OPTIONS : ANIMATION_WEBP_OPTIONS)
     .toFile(await prepareAssetPath(`effects/${getFileName(sheetName)}`));
   console.log(`${sheetName}: ${file.width} x ${file.height}, ${Math.round(file.size / 1000)} KB`);
 }

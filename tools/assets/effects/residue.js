@@ -11,7 +11,7 @@ export const RESIDUE_STYLES = {
 };
 
 function sampleRelief(x, y) {
-  return sampleBillows(x * 1.5, y * 3.2, 0.2) + 0.4 * sampleBillows(x * 4.4, y * 8, 0.7);
+  return sampleBillows(x * 1.5, y * 3.2, x * 0.6) + 0.4 * sampleBillows(x * 4.4, y * 8, x * 1.3 + y * 2.1);
 }
 
 export function drawResidue(frame, _phase, { litColor, shadowColor, moundHeight, lumpiness, grain }) {
@@ -19,7 +19,7 @@ export function drawResidue(frame, _phase, { litColor, shadowColor, moundHeight,
     const relief = sampleRelief(x, y);
     const distance = Math.hypot(x / 0.47, y / (y > 0 ? 0.15 + moundHeight : 0.15)) - relief * 0.16;
     const slope = relief - sampleRelief(x - 0.006, y + 0.008);
-    const speckle = (sampleNoise(x * 17, y * 21, 0.4) - 0.5) * grain;
+    const speckle = (sampleNoise(x * 17, y * 21, x * 3.3 + y * 4.7) - 0.5) * grain;
     const light = 0.72 + (slope * 2 + relief * 0.3) * lumpiness + speckle + y * 0.8 - x * 0.2 - 0.25 * distance ** 6;
     return [...mixColors(shadowColor, litColor, clamp(light, 0, 1)), fadeOut(distance, 0.92, 1.02)];
   });

@@ -40,6 +40,8 @@ import {
   getLaunchAngle,
   LOBBED_BOUNDS,
   LOBBED_PATH,
+  POURED_BOUNDS,
+  POURED_PATH,
   STREAM_LAYERS,
 } from './streamSprays.js';
 
@@ -72,11 +74,19 @@ const DIRECT_SPRAY = {
 };
 const LOBBED_SPRAY = {
   bounds: LOBBED_BOUNDS,
-  frameWidth: 198,
+  frameWidth: 200,
   frameCount: 30,
   columnCount: 10,
   framesPerSecond: 30,
   launchAngle: getLaunchAngle(LOBBED_PATH),
+};
+const POURED_SPRAY = {
+  bounds: POURED_BOUNDS,
+  frameWidth: 160,
+  frameCount: 24,
+  columnCount: 8,
+  framesPerSecond: 30,
+  launchAngle: 0,
 };
 const EMBERS = { bounds: EMBER_BOUNDS, frameWidth: 176, frameCount: 40, columnCount: 8, framesPerSecond: 30 };
 const SPARKS = { bounds: SPARK_BOUNDS, frameWidth: 242, frameCount: 32, columnCount: 8, framesPerSecond: 30 };
@@ -126,7 +136,7 @@ export const SHEET_DEFINITIONS = {
   sprayFoamDirect: defineSheet(DIRECT_SPRAY, drawStreamSpray, DIRECT_PATH, STREAM_LAYERS.foam),
   sprayFoamLobbed: defineSheet(LOBBED_SPRAY, drawStreamSpray, LOBBED_PATH, STREAM_LAYERS.foam),
   sprayMist: defineSheet(LOBBED_SPRAY, drawStreamSpray, LOBBED_PATH, STREAM_LAYERS.mist),
-  sprayMetalPowder: defineSheet(LOBBED_SPRAY, drawStreamSpray, LOBBED_PATH, STREAM_LAYERS.metalPowder),
+  sprayMetalPowder: defineSheet(POURED_SPRAY, drawStreamSpray, POURED_PATH, STREAM_LAYERS.metalPowder),
 
   impactYellowPowder: defineSheet(IMPACT, drawImpactCloud, AGENT_PALETTES.yellowPowder, 5),
   impactWhitePowder: defineSheet(IMPACT, drawImpactCloud, AGENT_PALETTES.whitePowder, 5),

@@ -35,7 +35,7 @@ export function drawEmbers(frame, phase) {
     drift: getRandomOffset(0.7),
     rise: getRandom(1.1, 1.9),
     swirlPhase: getRandom(0, 7),
-    radius: getRandom(0.007, 0.015),
+    radius: getRandom(0.005, 0.013),
   });
   for (const ember of getLoopParticles({ count: 34, seed: 3, phase }, createEmber)) {
     const getPoint = (age) => ({
@@ -90,11 +90,11 @@ export function drawOilSpatter(frame, phase) {
 
 /** Draws a thrown `drop` of burning liquid, with a tail of flame that lifts behind it. */
 export function drawBurningDrop(frame, drop) {
-  const segmentCount = 14;
+  const segmentCount = 24;
   const opacity = smoothstep(drop.age, 0, 0.06) * fadeOut(drop.age, 0.8, 1);
   for (let segmentIndex = segmentCount; segmentIndex >= 0; segmentIndex--) {
     const tailRatio = segmentIndex / segmentCount;
-    const point = getBallisticPoint(drop, Math.max(0, drop.age - tailRatio * 0.13));
+    const point = getBallisticPoint(drop, Math.max(0, drop.age - tailRatio * 0.09));
     const center = {
       x: point.x + Math.sin(drop.age * 30 + tailRatio * 5) * 0.012 * tailRatio,
       y: point.y + tailRatio ** 2 * 0.08,
@@ -103,7 +103,7 @@ export function drawBurningDrop(frame, drop) {
     frame.drawDisc(center, {
       radius: radius * 2,
       color: [255, 100, 6],
-      opacity: opacity * 0.24 * (1 - tailRatio),
+      opacity: opacity * 0.16 * (1 - tailRatio),
       softness: 1,
     });
     frame.drawDisc(center, {
@@ -116,15 +116,15 @@ export function drawBurningDrop(frame, drop) {
 
 export function createBurningDrop(maxSpeed) {
   return {
-    ...getVelocity(getRandom(-0.85, 0.85), getRandom(0.5, 1) * maxSpeed),
+    ...getVelocity(getRandom(-0.6, 0.6), getRandom(0.5, 1) * maxSpeed),
     startX: getRandom(-0.35, 0.35),
-    gravity: maxSpeed * 1.02,
-    radius: getRandom(0.016, 0.048),
+    gravity: maxSpeed * 0.98,
+    radius: getRandom(0.014, 0.042),
   };
 }
 
 export function drawOilSplash(frame, phase) {
-  for (const drop of getLoopParticles({ count: 44, seed: 8, phase }, () => createBurningDrop(2.1))) {
+  for (const drop of getLoopParticles({ count: 64, seed: 8, phase }, () => createBurningDrop(3))) {
     drawBurningDrop(frame, drop);
   }
 }

@@ -7,25 +7,24 @@ import { useSceneValue } from './useSceneState';
 const SCREEN_ORIGIN = { x: 0, y: 0 };
 
 /** The agent between the outlet and the target, and the cloud or splash where it lands. */
-export function Discharge({ art, outletRest, outletPose, target, fireWidth, sceneState, chargeRatio, isCalm }) {
-  const restDistance = outletRest.tip.y - outletRest.target.y;
+export function Discharge({ art, sprayLength, outletPose, target, fireWidth, sceneState, chargeRatio, isCalm }) {
   const spraySec = useSceneValue(sceneState, 'spraySec');
   const sprayLevel = useSceneValue(sceneState, 'sprayLevel');
   const impactLevel = useSceneValue(sceneState, 'impactLevel');
   const pressure = useDerivedValue(() => getSprayPressure(chargeRatio.get(), spraySec.get(), isCalm));
 
   const sprayStyle = useAnimatedStyle(() => {
-    const { tip, angle, distance } = outletPose.get();
+    const { tip, sprayAngle, distance } = outletPose.get();
     const strength = sprayLevel.get() * pressure.get();
-    const scale = distance / restDistance;
+    const scale = distance / sprayLength;
     return {
       opacity: mapRange(strength, [0, 0.8], [0, 0.94]),
       transform: [
         SEPARATE_LAYER,
         { translateX: tip.x },
         { translateY: tip.y },
-        { rotate: `${angle}rad` },
-        { scaleX: mapRange(scale, [0.5, 2], [0.7, 1.35]) * mapRange(strength, [0, 1], [0.55, 1]) },
+        { rotate: `${sprayAngle}rad` },
+        { scaleX: mapRange(scale, [0.5, 1, 2], [0.75, 1, 1.35]) * mapRange(strength, [0, 1], [0.55, 1]) },
         { scaleY: scale * mapRange(strength, [0, 1], [0.6, 1]) },
       ],
     };
@@ -52,7 +51,7 @@ export function Discharge({ art, outletRest, outletPose, target, fireWidth, scen
       <Sprite
         sheet={art.spray}
         origin={SCREEN_ORIGIN}
-        unitSize={restDistance}
+        unitSize={sprayLength}
         timeSec={spraySec}
         animatedStyle={sprayStyle}
       />

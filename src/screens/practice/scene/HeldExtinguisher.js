@@ -2,25 +2,25 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { isFinitePoint } from '../../../modules/simulation/aimZones';
 import { Discharge } from './Discharge';
 import { HeldOutlet } from './HeldOutlet';
-import { HeldValve } from './HeldValve';
-import { getOutletPose, getOutletRest, toScreenPoint } from './sceneLayout';
+import { getOutletLayout, getOutletPose } from './outletPose';
+import { toScreenPoint } from './sceneLayout';
 
 /** What the learner holds and what leaves it. It is fixed to the screen, not to the fire. */
 export function HeldExtinguisher({ art, viewport, layoutFrame, fireFrame, runValues, sceneState, isCalm }) {
   const { aimPoint, chargeRatio } = runValues;
-  const outletRest = getOutletRest(viewport);
+  const outletLayout = getOutletLayout(viewport, art.spray.isPoured);
   const target = useDerivedValue(() => {
     const frame = fireFrame.get();
     return frame.isVisible && isFinitePoint(aimPoint.get())
       ? { ...toScreenPoint(aimPoint.get(), frame), fireWidth: frame.width }
-      : { ...outletRest.target, fireWidth: layoutFrame.width };
+      : { x: layoutFrame.x, y: layoutFrame.y, fireWidth: layoutFrame.width };
   });
-  const outletPose = useDerivedValue(() => getOutletPose(target.get(), outletRest));
+  const outletPose = useDerivedValue(() => getOutletPose(target.get(), outletLayout));
   return (
     <>
       <Discharge
         art={art}
-        outletRest={outletRest}
+        sprayLength={outletLayout.sprayLength}
         outletPose={outletPose}
         target={target}
         fireWidth={layoutFrame.width}
@@ -31,11 +31,9 @@ export function HeldExtinguisher({ art, viewport, layoutFrame, fireFrame, runVal
       <HeldOutlet
         picture={art.outlet}
         launchAngle={art.spray.launchAngle}
-        outletRest={outletRest}
+        reach={outletLayout.reach}
         outletPose={outletPose}
-        viewport={viewport}
       />
-      <HeldValve art={art} viewport={viewport} sceneState={sceneState} />
     </>
   );
 }

@@ -3,12 +3,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { ScenePicture } from './ScenePicture';
 import { SEPARATE_LAYER } from './separateLayer';
 
-/** The picture runs this far past the bottom of the viewport, so that its cut edge stays hidden as it turns. */
-const OVERHANG_RATIO = 1.4;
+/** The picture runs this many points past the bottom of the viewport, so that its cut edge stays hidden as it turns. */
+const OVERHANG = 90;
 
 /** The nozzle, horn or wand. `launchAngle` turns it from the target to where an arcing spray sets off. */
-export function HeldOutlet({ picture, launchAngle, outletRest, outletPose, viewport }) {
-  const height = ((viewport.height - outletRest.tip.y) * OVERHANG_RATIO) / (1 - picture.tip.y);
+export function HeldOutlet({ picture, launchAngle, reach, outletPose }) {
+  const height = (reach + OVERHANG) / (1 - picture.tip.y);
   const width = (height * picture.width) / picture.height;
   const tipX = picture.tip.x * width;
   const tipY = picture.tip.y * height;

@@ -1,6 +1,6 @@
 // Which pictures a run needs. "Art" is an object whose values each have a `source` and that picture's geometry.
 import { spriteSheets as sheets } from '../../../../assets/effects';
-import { heldOutlets, heldValve } from '../../../../assets/extinguishers';
+import { heldOutlets } from '../../../../assets/extinguishers';
 import { backdrops, burningObjects } from '../../../../assets/rooms';
 import { getCompatibility, getRating, isAppliedGently } from '../../../modules/catalog/catalog';
 
@@ -31,7 +31,7 @@ const DISCHARGE_ART_BY_AGENT = {
   bcDryChemical: { spray: sheets.sprayWhitePowder, impact: sheets.impactWhitePowder },
   carbonDioxide: { spray: sheets.sprayFog, impact: sheets.impactFog },
   dryPowder: {
-    gentleSpray: sheets.sprayMetalPowder,
+    gentleSpray: { ...sheets.sprayMetalPowder, isPoured: true },
     impact: sheets.impactMetalPowder,
     residue: sheets.residueMetalPowder,
   },
@@ -71,8 +71,6 @@ export function getExtinguisherArt(model, classCode) {
   const rating = getRating(compatibility);
   return {
     outlet: heldOutlets[model.id],
-    valveBody: { source: heldValve.body },
-    valvePin: { source: heldValve.pin },
     spray: isAppliedGently(model.agentId, classCode) ? gentleSpray : spray,
     impact,
     ...(rating === 'rated' && residue && { residue }),

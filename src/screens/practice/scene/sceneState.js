@@ -6,8 +6,6 @@ import { clamp } from '../../../utils/numbers';
 export const STEPS_PER_SECOND = 30;
 /** How long a consequence, or the fire dying into smoke, plays after the run ends. */
 export const ENDING_DURATION_MS = 2400;
-export const PIN_SLIDE_SEC = 0.45;
-export const VALVE_EXIT_SEC = 1;
 
 const STEP_SEC = 1 / STEPS_PER_SECOND;
 const SMOOTHING_RATIO = 0.22;
@@ -23,7 +21,6 @@ export function createSceneState({ intensity, hasSpread }) {
   return {
     fireSec: 0,
     spraySec: 0,
-    pinSec: 0,
     consequenceSec: 0,
     intensity,
     burnLevel: 1,
@@ -60,7 +57,6 @@ export function advanceSceneState(state, input) {
   return {
     fireSec: state.fireSec + STEP_SEC * (input.isCalm ? CALM_SPEED_RATIO : 1),
     spraySec: state.spraySec + (state.impactLevel > 0 ? STEP_SEC : 0),
-    pinSec: input.isPinPulled ? Math.min(VALVE_EXIT_SEC, state.pinSec + STEP_SEC) : 0,
     consequenceSec: input.consequence ? state.consequenceSec + STEP_SEC : 0,
     intensity: approachValue(state.intensity, input.intensity),
     burnLevel: advanceLevel(state.burnLevel, isBurning, 0.2, 0.6),

@@ -44,13 +44,13 @@ export function useLoadedArt(art) {
     );
     return () => {
       isCurrent = false;
+      setResult(null);
       loading.then((references) => images.releaseImages(references));
     };
   }, [art, images, retryCount]);
 
   function retryLoading() {
     if (result?.status === 'failed') {
-      setResult(null);
       setRetryCount(retryCount + 1);
     }
   }

@@ -7,7 +7,7 @@ const MAX_CATCH_UP_MS = 4 * STEP_MS;
 
 /** Runs the scene's one clock on the UI thread, and returns the scene state as a shared value. */
 export function useSceneState({ startIntensity, runValues, consequence, hasSpread, isCalm, isAnimating }) {
-  const { intensity, aimPoint, isDischarging, isPinPulled } = runValues;
+  const { intensity, aimPoint, isDischarging } = runValues;
   const sceneState = useSharedValue(createSceneState({ intensity: startIntensity, hasSpread }));
   // Starting between two display frames keeps a step from landing now on one and now on the other.
   const pendingMs = useSharedValue(STEP_MS / 4);
@@ -21,7 +21,6 @@ export function useSceneState({ startIntensity, runValues, consequence, hasSprea
         intensity: intensity.get(),
         aimPoint: aimPoint.get(),
         isDischarging: isDischarging.get(),
-        isPinPulled: isPinPulled.get(),
         consequence,
         hasSpread,
         isCalm,
