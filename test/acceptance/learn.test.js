@@ -56,6 +56,11 @@ describe('class detail', () => {
     expect(screen.getAllByText(SPLASH_WARNING)).toHaveLength(3);
   });
 
+  test('leads into practice for that class', async () => {
+    await pressControl('Practice class K');
+    expect(screen.getByText('Pan of oil on the range')).toBeOnTheScreen();
+  });
+
   test('links to the agent that works', async () => {
     await pressControl('Wet chemical');
     expect(screen.getByText(getAgent('wetChemical').howItWorks.en)).toBeOnTheScreen();
@@ -86,12 +91,13 @@ test.each(lessons)('the $id lesson shows all of its section headings', async ({ 
   expect(expectedHeadings.filter((name) => !screen.queryByRole('heading', { name }))).toEqual([]);
 });
 
-test('"Start here" leads from when to get out through the classes to PASS', async () => {
+test('"Start here" leads from when to get out through the classes and PASS to a Guided run', async () => {
   await renderApp();
   await pressControl('Step 1: When to get out');
   await pressControl('Next: the five classes');
   await pressControl('Next: the PASS method');
-  expect(getHeading('Step 3 of 4')).toBeOnTheScreen();
+  await pressControl('Next: try a guided run');
+  expect(getHeading(/Guided/)).toBeOnTheScreen();
 });
 
 test('the regional note in Spanish says that class C in Spain means gases', async () => {

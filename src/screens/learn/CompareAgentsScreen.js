@@ -47,7 +47,8 @@ export function CompareAgentsScreen() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.background },
+  // The height limit keeps the note next to the table on a tablet.
+  screen: { flex: 1, maxHeight: 960, backgroundColor: colors.background },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   legendEntry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

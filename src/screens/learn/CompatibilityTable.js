@@ -1,12 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ClassSymbol } from '../../components/ClassSymbol';
 import { ListCard } from '../../components/ListCard';
 import { RatingMark } from '../../components/RatingMark';
-import { colors, radii } from '../../components/theme';
+import { colors, radii, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { agents, fireClasses, getAgent, getCompatibility, getRating } from '../../modules/catalog/catalog';
 import { useLocalization } from '../../modules/localization/useLocalization';
 import { tableCellStyle, TableRow } from './TableRow';
+
+// Below this width the table takes the screen margins and short names, so that each row stays on one line.
+const MIN_REGULAR_SCREEN_WIDTH = 375;
+const MIN_LABEL_WIDTH = 72;
 
 function CompatibilityCell({ compatibility, isSelected, onPress }) {
   const { t, localize } = useLocalization();
@@ -32,9 +37,10 @@ function CompatibilityCell({ compatibility, isSelected, onPress }) {
 /** The table of agents by fire classes. `selection` and the argument of `onSelect` are compatibility records. */
 export function CompatibilityTable({ selection, onSelect }) {
   const { t, localize } = useLocalization();
+  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH;
   return (
-    <ListCard role="radiogroup" aria-label={t('learn.compare.heading')}>
-      <TableRow>
+    <ListCard style={isNarrow && styles.narrowTable} role="radiogroup" aria-label={t('learn.compare.heading')}>
+      <TableRow minLabelWidth={MIN_LABEL_WIDTH}>
         {fireClasses.map(({ code }) => (
           <View key={code} style={tableCellStyle}>
             <ClassSymbol classCode={code} size={30} />
@@ -42,7 +48,11 @@ export function CompatibilityTable({ selection, onSelect }) {
         ))}
       </TableRow>
       {agents.map((agent) => (
-        <TableRow key={agent.id} label={localize(agent.name)}>
+        <TableRow
+          key={agent.id}
+          label={localize(isNarrow ? agent.shortName : agent.name)}
+          minLabelWidth={MIN_LABEL_WIDTH}
+        >
           {fireClasses.map(({ code }) => {
             const compatibility = getCompatibility(agent.id, code);
             return (
@@ -61,6 +71,7 @@ export function CompatibilityTable({ selection, onSelect }) {
 }
 
 const styles = StyleSheet.create({
+  narrowTable: { marginHorizontal: -spacing.md },
   cell: { ...tableCellStyle, borderRadius: radii.small, borderWidth: 2, borderColor: 'transparent' },
   selected: { borderColor: colors.text, backgroundColor: colors.raisedSurface },
 });

@@ -2,14 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme';
 
-const MIN_LABEL_WIDTH = 96;
 const MIN_CELLS_WIDTH = 5 * sizes.touchTarget;
 
-/** A `label` beside a row of cells, or above them on a narrow screen. */
-export function TableRow({ label, children }) {
+/** A `label` beside a row of cells, or above them where `minLabelWidth` does not fit. */
+export function TableRow({ label, minLabelWidth = 96, children }) {
   return (
     <View style={styles.row}>
-      <View style={styles.label}>
+      <View style={{ flexGrow: 1, flexBasis: minLabelWidth }}>
         {label && (
           <Text variant="captionStrong" maxFontSizeMultiplier={1.2} style={styles.labelText}>
             {label}
@@ -28,10 +27,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 2,
   },
-  label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
-  labelText: { paddingLeft: spacing.sm, paddingVertical: spacing.xs },
+  labelText: { paddingLeft: spacing.md, paddingVertical: spacing.xs },
   cells: { flexGrow: 1, flexBasis: MIN_CELLS_WIDTH, flexDirection: 'row' },
 });
