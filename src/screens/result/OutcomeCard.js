@@ -72,13 +72,13 @@ export function OutcomeCard({ attempt }) {
           tone={tone}
         />
         <View style={styles.titleRow}>
-          <Heading variant="display" maxFontSizeMultiplier={1.25} style={styles.title}>
+          <Heading variant="display" maxFontSizeMultiplier={1.25} isCentered={!hasPicture} style={styles.title}>
             {t(titleKey)}
           </Heading>
           <Icon name={isAssessmentPassed(attempt) ? 'seal-check-fill' : icon} color={tone} size={28} />
         </View>
         {status && (
-          <Text variant="button" color={status.color}>
+          <Text variant="button" color={status.color} isCentered={!hasPicture}>
             {status.text}
           </Text>
         )}
