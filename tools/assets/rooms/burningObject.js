@@ -9,13 +9,14 @@ const FUEL_WIDTH_PIXELS = 420;
 /** The space around the object that holds its contact shadow, in fire widths. */
 const SHADOW_MARGIN = 0.22;
 
-// Neutral light from above, so that the object suits any real room.
-const AMBIENT_COLOR = toLinearColor('#fff', 0.45);
+// Neutral light from above suits any real room. The two side lights put highlights on metal.
+const AMBIENT_COLOR = toLinearColor('#fff', 0.22);
 const LIGHTS = [
   createAreaLight({ position: [-0.3, 3.4, 0.6], target: [0, 0, 0], size: [1.6, 1.6], color: '#fff', power: 32 }),
-  createAreaLight({ position: [-1.4, 1.2, 2.4], target: [0, 0.6, 0], size: [0.8, 1.6], color: '#fff', power: 9 }),
+  createAreaLight({ position: [-1.1, 0.6, 1.1], target: [0, 0.6, 0], size: [0.45, 1.2], color: '#fff', power: 4.5 }),
+  createAreaLight({ position: [1.2, 0.5, 0.5], target: [0, 0.5, 0], size: [0.3, 1], color: '#fff', power: 2 }),
 ];
-const shadowCatcher = createMaterial('#999', { roughness: 1, isShadowCatcher: true });
+const shadowCatcher = createMaterial('#777', { roughness: 1, isShadowCatcher: true });
 
 /** Returns the smallest frame that holds the object and its shadow, with the fuel centered horizontally. */
 function fitFrame(room) {
@@ -31,7 +32,7 @@ function fitFrame(room) {
   return {
     width: Math.round(width * FUEL_WIDTH_PIXELS),
     height: Math.round(height * FUEL_WIDTH_PIXELS),
-    sampleCount: 16,
+    sampleCount: 10,
     isTransparent: true,
     subjectY: -top / height,
     subjectWidth: 1 / width,

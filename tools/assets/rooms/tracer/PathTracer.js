@@ -129,7 +129,7 @@ export class PathTracer {
       return false;
     }
     const { x, y, z } = throughput.multiply(brdf.value).divideScalar(brdf.pdf);
-    const survivalProbability = Math.min(1, Math.max(x, y, z) * (isFirstHit ? 5 : 1.5));
+    const survivalProbability = Math.min(1, Math.max(x, y, z) * (isFirstHit ? 3.5 : 1.2));
     throughput.divideScalar(survivalProbability);
     return Math.random() < survivalProbability;
   }
