@@ -1,7 +1,7 @@
-import { images } from '../src/services/images';
 import { storage } from '../src/services/storage';
 import { system } from '../src/services/system';
 import { fakeTimer } from './fakeTimer';
+import { previewImages } from './previewImages';
 import { createFakeSpatialSession } from './spatial/createFakeSpatialSession';
 import { version } from '../package.json';
 
@@ -9,7 +9,7 @@ import { version } from '../package.json';
 export function createPreviewServices() {
   return {
     storage,
-    images,
+    images: previewImages,
     system: { ...system, getAppVersion: () => version },
     timer: fakeTimer,
     haptics: { triggerFeedback() {} },

@@ -7,21 +7,28 @@ import { createPreviewApp } from './createPreviewApp';
 
 export { expect };
 
+/** Serves `exportDirectory`, relative to the project, on a free loopback port. */
+export async function startPreviewServer(exportDirectory) {
+  const server = createServer(sirv(path.resolve(__dirname, '../..', exportDirectory))).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    stopServer: () => server.close().closeAllConnections(),
+  };
+}
+
 /**
- * The Playwright test of the exported preview. It serves `exportDirectory` on a free loopback port, provides the
- * `app` driver, and fails on a console error, an uncaught error or a request to another origin.
+ * The Playwright test of the exported preview. It provides the `app` driver,
+ * and fails on a console error, an uncaught error or a request to another origin.
  */
 export const test = baseTest.extend({
   language: ['en', { option: true }],
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
-  exportDirectory: ['dist/preview', { option: true }],
 
-  baseURL: async ({ exportDirectory }, provide) => {
-    const server = createServer(sirv(path.resolve(__dirname, '../..', exportDirectory))).listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    await provide(`http://127.0.0.1:${server.address().port}`);
-    server.closeAllConnections();
-    server.close();
+  baseURL: async ({}, provide) => {
+    const { url, stopServer } = await startPreviewServer('dist/preview');
+    await provide(url);
+    stopServer();
   },
 
   app: async ({ page, baseURL, language, safeAreaInsets }, provide) => {
