@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from '../support/previewTest';
 import { buildPracticeAttempts } from '../support/storedAttempts';
 
@@ -46,7 +46,9 @@ const ACTIONS = {
 
 const pointArbitrary = fc.record({ x: fc.integer({ min: 30, max: 360 }), y: fc.integer({ min: 160, max: 800 }) });
 const stepArbitrary = fc.record({
-  actionName: fc.oneof(...Object.entries(ACTIONS).map(([name, { weight }]) => ({ weight, arbitrary: fc.constant(name) }))),
+  actionName: fc.oneof(
+    ...Object.entries(ACTIONS).map(([name, { weight }]) => ({ weight, arbitrary: fc.constant(name) })),
+  ),
   choice: fc.nat(),
   paths: fc.array(fc.record({ from: pointArbitrary, to: pointArbitrary }), { minLength: 1, maxLength: 2 }),
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { applyAimAssist } from '../../../../src/modules/simulation/aimAssist';
 import { BASE_ZONE } from '../../../../src/modules/simulation/aimZones';
 
