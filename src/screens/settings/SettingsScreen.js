@@ -27,10 +27,9 @@ export function SettingsScreen({ navigation }) {
   const { system } = useServices();
   const { settings, hasWriteFailed, updateSettings, retrySave } = useSettings();
   return (
-    <Screen
-      header={<ScreenHeader title={t('common.settings')} />}
-      footer={hasWriteFailed && <SaveFailureNotice message={t('settings.saveFailed')} onRetry={retrySave} />}
-    >
+    <Screen header={<ScreenHeader title={t('common.settings')} />}>
+      {hasWriteFailed && <SaveFailureNotice message={t('settings.saveFailed')} onRetry={retrySave} />}
+
       <SettingsSection title={t('common.language')}>
         <LanguageChoice />
       </SettingsSection>
