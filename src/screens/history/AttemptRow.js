@@ -6,10 +6,11 @@ import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { findScenario } from '../../modules/catalog/catalog';
+import { getAnswerCounts } from '../../modules/exercise/answerCounts';
 import { getAttemptCategory } from '../../modules/history/attemptFilters';
 import { useLocalization } from '../../modules/localization/useLocalization';
 import { getScoreTone, isAssessmentPassed, isWithdrawal } from '../../modules/scoring/attemptStatus';
-import { MAX_POINTS, MAX_SCORE } from '../../modules/scoring/scoring';
+import { MAX_POINTS } from '../../modules/scoring/scoring';
 
 const NO_BREAK_SPACE = '\u00A0';
 const SYMBOL_SIZE = 36;
@@ -29,8 +30,7 @@ function getCategoryText(attempt, t) {
   if (category !== 'exercise') {
     return category && t(`common.modes.${category}`);
   }
-  const answerCount = Object.keys(attempt.agentIdByQuestionId ?? {}).length;
-  const correctCount = Math.round((attempt.score * answerCount) / MAX_SCORE);
+  const { correctCount, answerCount } = getAnswerCounts(attempt);
   return answerCount > 0 ? t('history.row.correctCount', { correctCount, answerCount }) : null;
 }
 
