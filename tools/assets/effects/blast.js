@@ -4,6 +4,7 @@ import { sampleBillows, sampleCurlX, sampleCurlY, sampleCurlZ } from './noise.js
 
 const DEPTH_SAMPLE_COUNT = 110;
 const SWIRL_STEP_COUNT = 3;
+const DETAIL_GAIN = 0.6;
 
 function getShape(progress, { rise, maxRadius }) {
   const growth = 1 - Math.exp(-progress * 5.5);
@@ -34,8 +35,8 @@ function sampleGas(startX, startY, startZ, shape) {
     const u = x * noiseScale;
     const v = y * noiseScale - scroll;
     const w = z * noiseScale + shape.progress * 0.25;
-    x += gain * sampleCurlX(u, v, w);
-    y += gain * sampleCurlY(u, v, w) * 1.3;
+    x += gain * (sampleCurlX(u, v, w) + DETAIL_GAIN * sampleCurlX(u * 2.9, v * 2.2, w * 2.9));
+    y += gain * (sampleCurlY(u, v, w) + DETAIL_GAIN * sampleCurlY(u * 2.9, v * 2.2, w * 2.9)) * 1.3;
     z += gain * sampleCurlZ(u, v, w);
   }
   const lumps = sampleBillows(x * noiseScale, y * noiseScale - scroll, z * noiseScale);
@@ -53,9 +54,9 @@ function integrateRay(x, y, shape) {
   for (let z = -halfDepth; z < halfDepth && transmittance > 0.03; z += stepDepth) {
     if (getDepth(x, y, z, shape) > -0.55) {
       const { fuel, lumps } = sampleGas(x, y, z, shape);
-      const flameDensity = smoothstep(fuel, 0, 0.05) * stepDepth;
+      const flameDensity = smoothstep(fuel, 0, 0.1) * stepDepth;
       const smokeDensity = smoothstep(fuel, -0.14, 0) * smoothstep(lumps + cooling * 0.55, 0.2, 0.45) * stepDepth * 9;
-      emission += transmittance * flameDensity * (0.75 + 4.2 * Math.exp(-Math.max(0, fuel) * 9));
+      emission += transmittance * flameDensity * (0.85 + 4.4 * Math.exp(-Math.max(0, fuel) * 9));
       smokeOpacity += (1 - smokeOpacity) * smokeDensity;
       transmittance *= Math.exp(-flameDensity * 1.7 - smokeDensity);
     }

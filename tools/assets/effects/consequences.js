@@ -41,6 +41,7 @@ function drawDropBurst(frame, progress, maxSpeed) {
 
 /** Water flashes to steam under burning oil and throws it into the air. */
 export function drawFireball(frame, progress) {
+  drawDropBurst(frame, progress, 3.8);
   drawBlast(frame, progress, {
     rise: 1.9,
     maxRadius: 1.2,
@@ -48,7 +49,6 @@ export function drawFireball(frame, progress) {
     ramp: FIRE_RAMP,
     smokeColor: [34, 22, 18],
   });
-  drawDropBurst(frame, progress, 3.2);
 }
 
 /** Burning metal takes oxygen from the agent, flares and scatters. */

@@ -127,6 +127,7 @@ export const SHEET_DEFINITIONS = {
   roomSmoke: defineSheet({ ...STILL, bounds: ROOM_SMOKE_BOUNDS, frameWidth: 480 }, drawRoomSmoke),
 
   glowWarm: defineSheet(GLOW, (frame) => drawGlow(frame, GLOW_RAMPS.warm)),
+  glowElectric: defineSheet(GLOW, (frame) => drawGlow(frame, GLOW_RAMPS.electric)),
   glowWhite: defineSheet(GLOW, (frame) => drawGlow(frame, GLOW_RAMPS.white)),
 
   sprayYellowPowder: defineSheet(CLOUD_SPRAY, drawCloudSpray, CLOUD_SPRAY_SHAPES.powder, AGENT_PALETTES.yellowPowder),

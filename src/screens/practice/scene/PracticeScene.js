@@ -36,7 +36,7 @@ export const PracticeScene = memo(function PracticeScene({
   const { classCode, startIntensity } = scenario;
   const { fire: fireArt, extinguisher: extinguisherArt } = images;
   const isCalm = useReducedMotion();
-  const hasSpread = scenario.size === 'developing' || consequence === 'fireGrew';
+  const hasSpread = scenario.size === 'developing' || Boolean(consequence);
   const isAgentRated = Boolean(model) && getRating(getCompatibility(model.agentId, classCode)) === 'rated';
   const isAgentReacting = consequence === 'dangerousAgent';
 
@@ -69,7 +69,12 @@ export const PracticeScene = memo(function PracticeScene({
             {!hasSpread && <Steam sheet={fireArt.steam} {...placement} />}
             {extinguisherArt?.oilSplash && <OilSplash sheet={extinguisherArt.oilSplash} {...placement} />}
             {isAgentReacting && extinguisherArt?.consequence && (
-              <Consequence sheet={extinguisherArt.consequence} {...placement} />
+              <Consequence
+                sheet={extinguisherArt.consequence}
+                glowSheet={extinguisherArt.consequenceGlow}
+                isCalm={isCalm}
+                {...placement}
+              />
             )}
           </FireAnchor>
           {extinguisherArt && (

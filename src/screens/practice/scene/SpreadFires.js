@@ -1,10 +1,14 @@
-import { useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { spreadPoints } from '../../../../assets/rooms';
 import { toScreenPoint } from './sceneLayout';
 import { mapRange } from './sceneMotion';
 import { SEPARATE_LAYER } from './separateLayer';
 import { Sprite } from './Sprite';
 import { useSceneValue } from './useSceneState';
+
+const GLOW_RADIUS = 1.05;
+const TIME_OFFSETS_SEC = [0.23, 0.7];
 
 /** With no room to spread into, the fire reaches the floor on each side of `burningObject`. */
 function getFloorSpreadPoints({ width, height, fuelCenter, fuelWidth, floorY }) {
@@ -15,7 +19,8 @@ function getFloorSpreadPoints({ width, height, fuelCenter, fuelWidth, floorY }) 
   ];
 }
 
-function SpreadFire({ point, pointIndex, sheet, layoutFrame, sceneState }) {
+/** A flame and its glow, in a square that is centered on `point` and grows from there. */
+function SpreadFire({ point, pointIndex, art, layoutFrame, sceneState }) {
   const fireSec = useSceneValue(sceneState, 'fireSec');
   const fireStyle = useAnimatedStyle(() => {
     const { spreadLevel, intensity } = sceneState.get();
@@ -24,19 +29,26 @@ function SpreadFire({ point, pointIndex, sheet, layoutFrame, sceneState }) {
       transform: [
         SEPARATE_LAYER,
         { scaleX: mapRange(spreadLevel, [0, 1], [0.3, 1]) * (pointIndex === 0 ? 1 : -1) },
-        { scaleY: mapRange(spreadLevel, [0, 1], [0.1, 1]) * mapRange(intensity, [0, 100], [0.6, 1.7]) },
+        { scaleY: mapRange(spreadLevel, [0, 1], [0.1, 1]) * mapRange(intensity, [0, 100], [0.6, 1.5]) },
       ],
     };
   });
+  const { x, y } = toScreenPoint(point, layoutFrame);
+  const width = layoutFrame.width * point.width;
+  const halfSize = art.spreadFlame.bounds.maxY * width;
+  const square = { left: x - halfSize, top: y - halfSize, width: halfSize * 2, height: halfSize * 2 };
+  const center = { x: halfSize, y: halfSize };
   return (
-    <Sprite
-      sheet={sheet}
-      origin={toScreenPoint(point, layoutFrame)}
-      unitSize={layoutFrame.width * point.width}
-      timeSec={fireSec}
-      timeOffsetSec={0.23 + pointIndex * 0.47}
-      animatedStyle={fireStyle}
-    />
+    <Animated.View style={[styles.fire, square, fireStyle]}>
+      <Sprite sheet={art.spreadGlow} origin={center} unitSize={width * GLOW_RADIUS} />
+      <Sprite
+        sheet={art.spreadFlame}
+        origin={center}
+        unitSize={width}
+        timeSec={fireSec}
+        timeOffsetSec={TIME_OFFSETS_SEC[pointIndex]}
+      />
+    </Animated.View>
   );
 }
 
@@ -44,6 +56,10 @@ function SpreadFire({ point, pointIndex, sheet, layoutFrame, sceneState }) {
 export function SpreadFires({ art, classCode, ...placement }) {
   const points = art.burningObject ? getFloorSpreadPoints(art.burningObject) : spreadPoints[classCode];
   return points.map((point, pointIndex) => (
-    <SpreadFire key={point.x} point={point} pointIndex={pointIndex} sheet={art.spreadFlame} {...placement} />
+    <SpreadFire key={point.x} point={point} pointIndex={pointIndex} art={art} {...placement} />
   ));
 }
+
+const styles = StyleSheet.create({
+  fire: { position: 'absolute' },
+});

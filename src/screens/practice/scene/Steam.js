@@ -9,7 +9,7 @@ export function Steam({ sheet, layoutFrame, sceneState }) {
   const steamLevel = useSceneValue(sceneState, 'steamLevel');
   const steamSec = useDerivedValue(() => (steamLevel.get() > 0 ? sceneState.get().fireSec : 0));
   const steamStyle = useAnimatedStyle(() => ({
-    opacity: steamLevel.get() * 0.6,
+    opacity: steamLevel.get() * 0.8,
     transform: [SEPARATE_LAYER, { scaleX: 1.05 }, { scaleY: mapRange(steamLevel.get(), [0, 1], [0.5, 0.8]) }],
   }));
   return (

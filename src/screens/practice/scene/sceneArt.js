@@ -39,11 +39,11 @@ const DISCHARGE_ART_BY_AGENT = {
 };
 
 /** No agent is dangerous on class A. */
-const CONSEQUENCE_SHEET_BY_CLASS = {
-  B: sheets.consequenceSpreadingFuel,
-  C: sheets.consequenceArcFlash,
-  D: sheets.consequenceMetalFlare,
-  K: sheets.consequenceFireball,
+const CONSEQUENCE_ART_BY_CLASS = {
+  B: { consequence: sheets.consequenceSpreadingFuel, consequenceGlow: sheets.glowWarm },
+  C: { consequence: sheets.consequenceArcFlash, consequenceGlow: sheets.glowElectric },
+  D: { consequence: sheets.consequenceMetalFlare, consequenceGlow: sheets.glowWhite },
+  K: { consequence: sheets.consequenceFireball, consequenceGlow: sheets.glowWarm },
 };
 
 /** Returns the art of the fire and its surroundings. */
@@ -57,6 +57,7 @@ export function getFireArt(classCode, environment) {
   return {
     glow: sheets.glowWarm,
     spreadFlame: classArt.flame,
+    spreadGlow: sheets.glowWarm,
     steam: sheets.smokeWhite,
     roomSmoke: sheets.roomSmoke,
     ...classArt,
@@ -74,7 +75,7 @@ export function getExtinguisherArt(model, classCode) {
     spray: isAppliedGently(model.agentId, classCode) ? gentleSpray : spray,
     impact,
     ...(rating === 'rated' && residue && { residue }),
-    ...(rating === 'dangerous' && { consequence: CONSEQUENCE_SHEET_BY_CLASS[classCode] }),
+    ...(rating === 'dangerous' && CONSEQUENCE_ART_BY_CLASS[classCode]),
     ...(compatibility.warning && { oilSplash: sheets.oilSplash }),
   };
 }

@@ -14,6 +14,8 @@ const CALM_SPEED_RATIO = 0.5;
 const STEAM_INTENSITY = 14;
 /** The agent is drawn arriving for this long after a dangerous discharge, though the run has ended. */
 const DANGEROUS_DISCHARGE_SEC = 0.6;
+/** A consequence sets nearby things alight after this long. */
+const SPREAD_DELAY_SEC = 0.6;
 /** The consequence waits for the agent to reach the fuel. */
 export const CONSEQUENCE_DELAY_SEC = 0.2;
 
@@ -46,13 +48,14 @@ function approachValue(value, target) {
   return Math.abs(difference) < 0.01 ? target : value + difference * SMOOTHING_RATIO;
 }
 
-/** Returns the state one step later. `input` holds the run's values, `consequence`, `hasSpread` and `isCalm`. */
+/** Returns the state one step later. `input` holds the run's values, `consequence` and `isCalm`. */
 export function advanceSceneState(state, input) {
   'worklet';
   const isBurning = input.intensity > 0;
   const isSpraying =
     input.consequence === 'dangerousAgent' ? state.consequenceSec < DANGEROUS_DISCHARGE_SEC : input.isDischarging;
   const aimZone = isSpraying ? getAimZone(input.aimPoint, input.intensity) : 'offTarget';
+  const isSpreading = state.spreadLevel > 0 || state.consequenceSec > SPREAD_DELAY_SEC;
   const isSuppressing = input.intensity < state.intensity && aimZone === 'base';
   return {
     fireSec: state.fireSec + STEP_SEC * (input.isCalm ? CALM_SPEED_RATIO : 1),
@@ -60,7 +63,7 @@ export function advanceSceneState(state, input) {
     consequenceSec: input.consequence ? state.consequenceSec + STEP_SEC : 0,
     intensity: approachValue(state.intensity, input.intensity),
     burnLevel: advanceLevel(state.burnLevel, isBurning, 0.2, 0.6),
-    spreadLevel: advanceLevel(state.spreadLevel, input.hasSpread && isBurning, 1.1, 0.6),
+    spreadLevel: advanceLevel(state.spreadLevel, isSpreading && isBurning, 1.1, 0.6),
     steamLevel: advanceLevel(state.steamLevel, input.intensity < STEAM_INTENSITY, 1, 1),
     sprayLevel: advanceLevel(state.sprayLevel, isSpraying, 0.13, 0.2),
     impactLevel: advanceLevel(state.impactLevel, isSpraying, 0.35, 0.8),

@@ -22,7 +22,6 @@ export function useSceneState({ startIntensity, runValues, consequence, hasSprea
         aimPoint: aimPoint.get(),
         isDischarging: isDischarging.get(),
         consequence,
-        hasSpread,
         isCalm,
       };
       sceneState.set(advanceSceneState(sceneState.get(), input));

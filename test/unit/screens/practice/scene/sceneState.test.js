@@ -6,16 +6,16 @@ import {
 } from '../../../../../src/screens/practice/scene/sceneState';
 
 const ENDING_SEC = ENDING_DURATION_MS / 1000;
+const START_STATE = createSceneState({ intensity: 32, hasSpread: false });
 const IDLE_INPUT = {
   intensity: 32,
   aimPoint: { x: 0, y: 0 },
   isDischarging: false,
   consequence: null,
-  hasSpread: false,
   isCalm: false,
 };
 
-function advanceFor(durationSec, inputChanges, startState = createSceneState(IDLE_INPUT)) {
+function advanceFor(durationSec, inputChanges, startState = START_STATE) {
   const input = { ...IDLE_INPUT, ...inputChanges };
   return Array.from({ length: Math.round(durationSec * STEPS_PER_SECOND) }).reduce(
     (state) => advanceSceneState(state, input),
@@ -24,7 +24,7 @@ function advanceFor(durationSec, inputChanges, startState = createSceneState(IDL
 }
 
 test('while nothing happens, only the clock of the fire changes', () => {
-  expect(advanceFor(1, {})).toEqual({ ...createSceneState(IDLE_INPUT), fireSec: expect.closeTo(1) });
+  expect(advanceFor(1, {})).toEqual({ ...START_STATE, fireSec: expect.closeTo(1) });
 });
 
 test('a jump in intensity is spread over several steps', () => {
@@ -73,5 +73,5 @@ test('a developing fire has spread from the first frame', () => {
 });
 
 test('a fire that grew has spread by the end of the ending', () => {
-  expect(advanceFor(ENDING_SEC, { intensity: 100, hasSpread: true }).spreadLevel).toBe(1);
+  expect(advanceFor(ENDING_SEC, { intensity: 100, consequence: 'fireGrew' }).spreadLevel).toBe(1);
 });
