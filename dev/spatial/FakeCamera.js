@@ -1,22 +1,29 @@
-import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
-import { Dimensions, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { addHandheldDrift, getViewProjectionMatrix, interpolateCamera } from './virtualCamera';
+import { VirtualRoom } from './VirtualRoom';
 
+const CEILING_COLOR = '#8C857B';
 const FRAME_INTERVAL_MS = 33;
 /** The share of the remaining movement that the camera covers in each frame. */
 const MOVEMENT_RATIO_PER_FRAME = 0.3;
 
 /**
- * The camera that both fake views share. While `isActive` it holds the camera under `viewName`, draws the virtual
+ * The full-screen camera of both fake views. While `isActive` it holds the camera under `viewName`, draws the virtual
  * room and calls `onFrame({ camera, viewport, elapsedMs })`. A frame causes no React render.
  */
 export function FakeCamera({ store, viewName, isActive, style, onFrame, onError, onStopped }) {
-  const viewportRef = useRef(Dimensions.get('window'));
-  const roomView = useSharedValue(null);
+  const { width, height } = useSafeAreaFrame();
+  const viewport = { width, height };
+  const viewProjectionMatrix = useSharedValue(null);
   const cameraErrorCode = useSyncExternalStore(store.subscribe, () => store.getState().cameraErrorCode);
 
-  const reportFrame = useEffectEvent((frame) => onFrame?.(frame));
+  const reportFrame = useEffectEvent((camera, elapsedMs) => {
+    viewProjectionMatrix.set(getViewProjectionMatrix(camera, viewport));
+    onFrame?.({ camera, viewport, elapsedMs });
+  });
   const reportError = useEffectEvent((code) => onError({ code }));
   const reportStopped = useEffectEvent(() => onStopped?.());
 
@@ -43,11 +50,7 @@ export function FakeCamera({ store, viewName, isActive, style, onFrame, onError,
       }
       elapsedMs += FRAME_INTERVAL_MS;
       steadyCamera = interpolateCamera(steadyCamera, state.camera, MOVEMENT_RATIO_PER_FRAME);
-      const camera = state.isHandheld ? addHandheldDrift(steadyCamera, elapsedMs) : steadyCamera;
-      const { width, height } = viewportRef.current;
-      const viewport = { width, height };
-      roomView.set({ viewProjectionMatrix: getViewProjectionMatrix(camera, viewport), viewport });
-      reportFrame({ camera, viewport, elapsedMs });
+      reportFrame(state.isHandheld ? addHandheldDrift(steadyCamera, elapsedMs) : steadyCamera, elapsedMs);
     }, FRAME_INTERVAL_MS);
 
     return () => {
@@ -55,18 +58,15 @@ export function FakeCamera({ store, viewName, isActive, style, onFrame, onError,
       store.setState({ activeViewName: null });
       reportStopped();
     };
-  }, [cameraErrorCode, isActive, roomView, store, viewName]);
+  }, [cameraErrorCode, isActive, store, viewName]);
 
   return (
-    <View
-      style={[styles.camera, style]}
-      onLayout={(event) => {
-        viewportRef.current = event.nativeEvent.layout;
-      }}
-    />
+    <View style={[styles.camera, style]}>
+      <VirtualRoom viewProjectionMatrix={viewProjectionMatrix} viewport={viewport} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  camera: { overflow: 'hidden', backgroundColor: '#4A4038' },
+  camera: { overflow: 'hidden', backgroundColor: CEILING_COLOR },
 });
