@@ -124,7 +124,7 @@ describe('the background', () => {
 test('a camera error pauses the run and offers only the on-screen scene', async () => {
   await changeSession(await startSpatialRun(), { cameraErrorCode: 'sessionFailed' });
   expect(getHeading('The camera stopped')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Resume' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Use on-screen scene' })).toBeEnabled();
 });
 

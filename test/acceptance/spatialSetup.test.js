@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { createFakeSpatialSession } from '../../dev/spatial/createFakeSpatialSession';
 import { pressAndroidBack, setAppState } from '../support/deviceEvents';
@@ -202,6 +203,13 @@ describe('placing the fire', () => {
   test('the guidance uses the range of a short-range extinguisher', async () => {
     await placeFire({ run: { scenarioId: 'shopSmall1', modelId: 'dryPowder30lb' } });
     expect(screen.getByText(/Stand about 6 ft \(1\.8 m\)/)).toBeOnTheScreen();
+  });
+
+  test('a change of guidance is announced to the screen reader', async () => {
+    await moveCamera(await placeFire(), { forwardMeters: 0.75 });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Stay right here/),
+    );
   });
 
   test('an arrow appears when it leaves the view', async () => {

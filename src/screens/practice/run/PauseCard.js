@@ -14,15 +14,24 @@ export function PauseCard({ interruption, sceneImages, onResume, onUseScreenScen
     onResume?.();
   }
 
+  const isResumeOffered = interruption?.isPermanent !== true;
   const actions = (
     <>
-      <StartButton
-        sceneImages={sceneImages}
-        label={t('practice.pause.resume')}
-        isDisabled={interruption?.canResume === false}
-        onPress={resumeRun}
-      />
-      {interruption && <Button variant="secondary" label={t('common.useScreenScene')} onPress={onUseScreenScene} />}
+      {isResumeOffered && (
+        <StartButton
+          sceneImages={sceneImages}
+          label={t('practice.pause.resume')}
+          isDisabled={interruption?.canResume === false}
+          onPress={resumeRun}
+        />
+      )}
+      {interruption && (
+        <Button
+          variant={isResumeOffered ? 'secondary' : 'primary'}
+          label={t('common.useScreenScene')}
+          onPress={onUseScreenScene}
+        />
+      )}
       <Button variant="plain" isCompact label={t('practice.pause.quit')} onPress={onQuit} />
     </>
   );

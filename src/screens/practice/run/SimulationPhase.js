@@ -19,7 +19,7 @@ import { useRunSnapshot } from './useRunSnapshot';
 const selectStatus = (snapshot) => snapshot.status;
 
 /**
- * The gauges and controls over the scene. `interruption` is null, or `{ title, message, canResume, onResume }` while
+ * The gauges and controls over the scene. `interruption` is null, or the result of useInterruption while
  * spatial tracking is unavailable.
  */
 export function SimulationPhase({ mode, scenario, model, run, sceneImages, interruption, onUseScreenScene, onQuit }) {

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Callout } from '../../../components/Callout';
 import { Heading } from '../../../components/Heading';
@@ -17,6 +18,13 @@ const STEP_COUNT = 3;
 export function SetupPanel({ stepNumber, icon, tone = 'accent', title, message, notice, actions, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+
+  // The instruction changes as the learner moves, with no change of focus.
+  const announcement = notice ?? `${title}. ${message}`;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
   return (
     <View style={styles.overlay}>
       <ScreenHeader hasCloseIcon>
@@ -29,7 +37,7 @@ export function SetupPanel({ stepNumber, icon, tone = 'accent', title, message, 
       <View style={styles.noticeArea}>{notice && <Callout role="alert" tone="warning" message={notice} />}</View>
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
         <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <View aria-live="polite" style={styles.instruction}>
+          <View style={styles.instruction}>
             <View style={styles.titleRow}>
               <Icon name={icon} color={tone} size={26} />
               <Heading style={styles.title}>{title}</Heading>

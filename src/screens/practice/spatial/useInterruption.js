@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getInterruptionType } from '../../../modules/spatial/placement';
 
-/** Returns what the simulation's pause dialog shows, `{ title, message, canResume, onResume }`, or null. */
+/** Returns what the simulation's pause card shows, `{ title, message, canResume, isPermanent, onResume }`, or null. */
 export function useInterruption(placement, dispatch) {
   const { t } = useTranslation();
   const interruptionType = getInterruptionType(placement);
@@ -12,6 +12,7 @@ export function useInterruption(placement, dispatch) {
     title: t(`spatial.interruptions.${interruptionType}.title`),
     message: t(`spatial.interruptions.${interruptionType}.message`),
     canResume: interruptionType === 'trackingRestored',
+    isPermanent: interruptionType === 'cameraFailed',
     onResume: () => dispatch({ type: 'runResumed' }),
   };
 }
