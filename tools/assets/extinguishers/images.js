@@ -14,15 +14,12 @@ export async function renderSupersampled(studio, view) {
   return sharp(png).resize(view.width, view.height).png().toBuffer();
 }
 
-/** Returns the `{ x, y, width, height }` around the visible pixels of `png`, in even numbers so that it halves exactly. */
+/** Returns the `{ x, y, width, height }` around the visible pixels of `png`. */
 export async function findAlphaBounds(png) {
   const { info } = await sharp(png)
     .trim({ background: '#00000000', threshold: 0, lineArt: true })
     .toBuffer({ resolveWithObject: true });
-  const [left, top] = [Math.abs(info.trimOffsetLeft), Math.abs(info.trimOffsetTop)];
-  const [x, y] = [left - (left % 2), top - (top % 2)];
-  const roundUpToEven = (value) => value + (value % 2);
-  return { x, y, width: roundUpToEven(left + info.width) - x, height: roundUpToEven(top + info.height) - y };
+  return { x: Math.abs(info.trimOffsetLeft), y: Math.abs(info.trimOffsetTop), width: info.width, height: info.height };
 }
 
 export function cropImage(png, { x, y, width, height }) {

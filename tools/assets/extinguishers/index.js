@@ -57,7 +57,7 @@ export async function renderGroup(args) {
     for (const model of models.filter(({ id }) => modelIds.includes(id))) {
       for (const jobName of jobNames) {
         console.log(`${model.id}: ${jobName}`);
-        updateManifest(model.id, await RENDER_BY_JOB_NAME[jobName](studio, model));
+        await updateManifest(model.id, await RENDER_BY_JOB_NAME[jobName](studio, model));
       }
     }
   } finally {

@@ -29,7 +29,7 @@ export async function renderHeldOutlet(studio, model) {
     fieldOfViewDegrees: 34,
   };
   await studio.loadSubject({
-    factoryName: 'createHeldOutlet',
+    subjectType: 'heldOutlet',
     model,
     hosePoints: HOSE_POINTS,
     rotationDegrees: [-42, 0, 0],

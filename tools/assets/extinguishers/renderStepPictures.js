@@ -6,7 +6,7 @@ import { DEFINITIONS, drawAimLine, drawArrow, drawBackdrop, drawFire, drawSpray 
 
 const PICTURE_SIZE = { width: 960, height: 720 };
 const VALVE_HEAD_PART_IDS = ['cylinder', 'label', 'hose', 'valve', 'lever', 'handle', 'gauge'];
-const FIRE_BASE = { x: 670, y: 530 };
+const FIRE_BASE = { x: 690, y: 530 };
 
 function toPixels({ x, y }) {
   return { x: x * PICTURE_SIZE.width, y: y * PICTURE_SIZE.height };
@@ -38,7 +38,7 @@ async function renderPull(studio, model) {
 async function renderSqueeze(studio, model) {
   await studio.loadSubject({ model, partIds: VALVE_HEAD_PART_IDS });
   const { view, projectValvePoint } = createValveCloseUp(studio, model, { targetX: 26, yawDegrees: 10 });
-  const downArrow = { start: await projectValvePoint(88, 141, 0), end: await projectValvePoint(94, 115, 0) };
+  const downArrow = { start: await projectValvePoint(89, 137, 0), end: await projectValvePoint(94, 115, 0) };
   const upArrow = { start: await projectValvePoint(86, -12, 0), end: await projectValvePoint(92, 15, 0) };
   const overlay = drawArrow(downArrow) + drawArrow(upArrow);
   return writePicture('squeeze', { png: await renderSupersampled(studio, view), overlay });
@@ -51,8 +51,8 @@ async function renderAimAndSweep(studio, model) {
     [20, -110, 0],
     [90, -150, 0],
   ];
-  await studio.loadSubject({ factoryName: 'createHeldOutlet', model, hosePoints, rotationDegrees: [0, 0, -118] });
-  const view = { ...PICTURE_SIZE, target: [116, -34, 0], viewHeight: 290, elevationDegrees: 0 };
+  await studio.loadSubject({ subjectType: 'heldOutlet', model, hosePoints, rotationDegrees: [0, 0, -118] });
+  const view = { ...PICTURE_SIZE, target: [165, -62, 0], viewHeight: 350, elevationDegrees: 0 };
   const png = await renderSupersampled(studio, view);
   const tip = toPixels((await studio.projectAnchors(view)).outlet);
   const sweepArrow = drawArrow({

@@ -12,12 +12,19 @@ const TONGUES = [
   [2, 1.3, 1.8],
 ];
 
+// Each plank is [x, y, angleDegrees, length].
+const PLANKS = [
+  [0, 46, 0, 350],
+  [-70, 16, -11, 230],
+  [72, 18, 12, 230],
+];
+
 export const DEFINITIONS = `<defs>
   <radialGradient id="backdrop" r="0.75"><stop stop-color="#39404e"/><stop offset="1" stop-color="#1b1e25"/></radialGradient>
   <radialGradient id="firelight"><stop stop-color="#ff7a33" stop-opacity="0.42"/><stop offset="1" stop-color="#ff7a33" stop-opacity="0"/></radialGradient>
   <linearGradient id="flame" x2="0" y2="1"><stop stop-color="#f0431d"/><stop offset="1" stop-color="#ff9a2e"/></linearGradient>
   <linearGradient id="flameCore" x2="0" y2="1"><stop stop-color="#ffb02e"/><stop offset="1" stop-color="#fff2bd"/></linearGradient>
-  <linearGradient id="steel"><stop stop-color="#2c3038"/><stop offset="0.25" stop-color="#8a919c"/><stop offset="0.6" stop-color="#3c414a"/><stop offset="1" stop-color="#23262c"/></linearGradient>
+  <linearGradient id="wood" x2="0" y2="1"><stop stop-color="#d08a44"/><stop offset="0.25" stop-color="#8a5229"/><stop offset="1" stop-color="#4a2b18"/></linearGradient>
   <linearGradient id="spray"><stop stop-color="#fff" stop-opacity="0.95"/><stop offset="1" stop-color="#f4f0e2" stop-opacity="0.5"/></linearGradient>
   <filter id="soften" x="-30%" y="-30%" width="160%" height="160%"><feGaussianBlur stdDeviation="3"/></filter>
   <filter id="billow" x="-30%" y="-40%" width="160%" height="180%">
@@ -44,7 +51,14 @@ export function drawArrow({ start, end, bend = start, isDoubleHeaded = false }) 
     ${drawArrowHead(bend, end)}${isDoubleHeaded ? drawArrowHead(bend, start) : ''}`;
 }
 
-/** Draws a steel tray whose fuel surface is centered on `base`, with flames scaled by `flameScale`. */
+function drawPlank([x, y, angleDegrees, length]) {
+  return `<g transform="translate(${x} ${y}) rotate(${angleDegrees}) translate(${-length / 2} -15)">
+    <rect width="${length}" height="30" rx="4" fill="url(#wood)" stroke="#1d120c" stroke-width="2"/>
+    <path d="M14 10h${length * 0.4}m22 0h${length * 0.25}M40 20h${length * 0.62}" stroke="#2b1a10" stroke-width="2" opacity="0.5"/>
+  </g>`;
+}
+
+/** Draws burning wood centered on `base`. The fuel is a solid: a close stream into a pan would splash it. */
 export function drawFire(base, flameScale) {
   const drawTongues = (gradientId, scale) =>
     TONGUES.map(
@@ -53,11 +67,10 @@ export function drawFire(base, flameScale) {
     ).join('');
   return `<g transform="translate(${base.x} ${base.y})">
     <circle cy="-110" r="350" fill="url(#firelight)"/>
-    <ellipse cy="58" rx="200" ry="30" opacity="0.4" filter="url(#soften)"/>
-    <path d="M-186 0l10 48a176 28 0 0 0 352 0l10 -48z" fill="url(#steel)"/>
-    <ellipse rx="186" ry="30" fill="#7c2c10" stroke="#b9bec7" stroke-width="5"/>
+    <ellipse cy="62" rx="210" ry="22" opacity="0.4" filter="url(#soften)"/>
     ${drawTongues('flame', 1)}
     <g filter="url(#soften)">${drawTongues('flameCore', 0.58)}</g>
+    ${PLANKS.map(drawPlank).join('')}
   </g>`;
 }
 

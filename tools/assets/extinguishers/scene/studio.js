@@ -4,10 +4,11 @@
 import * as THREE from 'three';
 import { createEnvironment } from './environment.js';
 import { bakeOcclusion, updateOcclusion } from './occlusion.js';
-import * as subjects from './subjects.js';
+import { createExtinguisher, createHeldOutlet } from './subjects.js';
 
 const { degToRad } = THREE.MathUtils;
 const FONT_FILE_BY_WEIGHT = { 500: '500Medium/Barlow_500Medium.ttf', 700: '700Bold/Barlow_700Bold.ttf' };
+const CREATE_BY_SUBJECT_TYPE = { extinguisher: createExtinguisher, heldOutlet: createHeldOutlet };
 const MIN_FACING_COSINE = 0.15;
 const MASK_MATERIAL = new THREE.MeshBasicMaterial();
 const HOLDOUT_MATERIAL = new THREE.MeshBasicMaterial({ colorWrite: false });
@@ -80,12 +81,12 @@ function isAnchorVisible(part, worldAnchor) {
 }
 
 /**
- * Replaces the subject with the result of subjects[factoryName](options), keeping only `partIds` if given.
+ * Replaces the subject with a new one of `subjectType`, keeping only `partIds` if given.
  * Returns its `{ height, turnRadius, partIds }`.
  */
-export function loadSubject({ factoryName = 'createExtinguisher', partIds, ...options }) {
+export function loadSubject({ subjectType = 'extinguisher', partIds, ...options }) {
   scene.traverse((object) => object.geometry?.dispose());
-  subject = subjects[factoryName](options);
+  subject = CREATE_BY_SUBJECT_TYPE[subjectType](options);
   subject.remove(...subject.children.filter((part) => partIds && !partIds.includes(part.name)));
   scene.clear().add(subject).updateMatrixWorld();
   bakeOcclusion(renderer, scene);
