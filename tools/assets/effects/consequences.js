@@ -138,7 +138,7 @@ export function drawSpreadingFuel(frame, phase) {
     const ripple = sampleNoise(x * 0.7, y * 2.2, frameIndex / POOL_LOOP_FRAME_COUNT);
     const distance =
       Math.hypot(x / POOL.halfWidth, (y - POOL.centerY) / POOL.halfHeight) + sampleBillows(x * 0.4, y * 0.8, 0) * 0.3;
-    const outsideTray = smoothstep(Math.hypot(x / 0.6, (y + 0.06) / 0.34), 0.85, 1.15);
+    const outsideTray = smoothstep(Math.hypot(x / 0.66, Math.min(0, y + 0.06) / 0.34), 0.85, 1.15);
     const color = mixColors([130, 40, 6], [255, 150, 30], clamp(ripple * 1.4 - distance * 0.35, 0, 1));
     return [...color, 0.7 * outsideTray * fadeOut(distance, reach - 0.2, reach - 0.06)];
   });

@@ -147,7 +147,8 @@ export const SHEET_DEFINITIONS = {
   impactWater: defineSheet(IMPACT, drawWaterImpact),
   impactFoam: defineSheet(IMPACT, drawFoamImpact),
 
-  residueFoam: defineSheet(RESIDUE, drawResidue, RESIDUE_STYLES.foam),
+  residueFoamRound: defineSheet(RESIDUE, drawResidue, RESIDUE_STYLES.foamRound),
+  residueFoamTray: defineSheet(RESIDUE, drawResidue, RESIDUE_STYLES.foamTray),
   residueMetalPowder: defineSheet(RESIDUE, drawResidue, RESIDUE_STYLES.metalPowder),
 
   sparksEmber: defineSheet(EMBERS, drawEmbers),

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 import { getCompatibility, getRating } from '../../../modules/catalog/catalog';
-import { Consequence } from './Consequence';
+import { Consequence, ConsequenceFlash } from './Consequence';
 import { Fire } from './Fire';
 import { FireAnchor } from './FireAnchor';
 import { HeldExtinguisher } from './HeldExtinguisher';
@@ -38,7 +38,7 @@ export const PracticeScene = memo(function PracticeScene({
   const isCalm = useReducedMotion();
   const hasSpread = scenario.size === 'developing' || Boolean(consequence);
   const isAgentRated = Boolean(model) && getRating(getCompatibility(model.agentId, classCode)) === 'rated';
-  const isAgentReacting = consequence === 'dangerousAgent';
+  const isAgentReacting = consequence === 'dangerousAgent' && Boolean(extinguisherArt);
 
   const sceneState = useSceneState({ startIntensity, runValues, consequence, hasSpread, isCalm, isAnimating });
   const firelight = useDerivedValue(() => getFirelight(sceneState.get(), isCalm));
@@ -58,6 +58,7 @@ export const PracticeScene = memo(function PracticeScene({
                 <RoomSmoke sheet={fireArt.roomSmoke} viewport={viewport} sceneState={sceneState} />
               </>
             )}
+            {isAgentReacting && !isCalm && <ConsequenceFlash sheet={extinguisherArt.consequenceGlow} {...placement} />}
             {hasSpread && <SpreadFires art={fireArt} classCode={classCode} {...placement} />}
             <Fire
               art={fireArt}
@@ -68,14 +69,7 @@ export const PracticeScene = memo(function PracticeScene({
             />
             {!hasSpread && <Steam sheet={fireArt.steam} {...placement} />}
             {extinguisherArt?.oilSplash && <OilSplash sheet={extinguisherArt.oilSplash} {...placement} />}
-            {isAgentReacting && extinguisherArt?.consequence && (
-              <Consequence
-                sheet={extinguisherArt.consequence}
-                glowSheet={extinguisherArt.consequenceGlow}
-                isCalm={isCalm}
-                {...placement}
-              />
-            )}
+            {isAgentReacting && <Consequence sheet={extinguisherArt.consequence} {...placement} />}
           </FireAnchor>
           {extinguisherArt && (
             <HeldExtinguisher

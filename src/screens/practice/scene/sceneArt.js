@@ -2,12 +2,12 @@
 import { spriteSheets as sheets } from '../../../../assets/effects';
 import { heldOutlets } from '../../../../assets/extinguishers';
 import { backdrops, burningObjects } from '../../../../assets/rooms';
-import { getCompatibility, getRating, isAppliedGently } from '../../../modules/catalog/catalog';
+import { getCompatibility, isAppliedGently } from '../../../modules/catalog/catalog';
 
 const FIRE_ART_BY_CLASS = {
   A: { flame: sheets.flamePaper, smoke: sheets.smokeGray, sparks: sheets.sparksEmber },
   B: { flame: sheets.flameLiquid, smoke: sheets.smokeBlack },
-  C: { flame: sheets.flameInsulation, smoke: sheets.smokeGray, sparks: sheets.sparksElectrical },
+  C: { flame: sheets.flameInsulation, smoke: sheets.smokeBlack, sparks: sheets.sparksElectrical },
   D: {
     flame: sheets.flameMetal,
     smoke: sheets.smokeWhite,
@@ -25,7 +25,7 @@ const DISCHARGE_ART_BY_AGENT = {
     spray: sheets.sprayFoamDirect,
     gentleSpray: sheets.sprayFoamLobbed,
     impact: sheets.impactFoam,
-    residue: sheets.residueFoam,
+    residueByClass: { A: sheets.residueFoamRound, B: sheets.residueFoamTray },
   },
   abcDryChemical: { spray: sheets.sprayYellowPowder, impact: sheets.impactYellowPowder },
   bcDryChemical: { spray: sheets.sprayWhitePowder, impact: sheets.impactWhitePowder },
@@ -33,9 +33,13 @@ const DISCHARGE_ART_BY_AGENT = {
   dryPowder: {
     gentleSpray: { ...sheets.sprayMetalPowder, isPoured: true },
     impact: sheets.impactMetalPowder,
-    residue: sheets.residueMetalPowder,
+    residueByClass: { D: sheets.residueMetalPowder },
   },
-  wetChemical: { gentleSpray: sheets.sprayMist, impact: sheets.impactSteam, residue: sheets.residueFoam },
+  wetChemical: {
+    gentleSpray: sheets.sprayMist,
+    impact: sheets.impactSteam,
+    residueByClass: { K: sheets.residueFoamRound },
+  },
 };
 
 /** No agent is dangerous on class A. */
@@ -67,15 +71,15 @@ export function getFireArt(classCode, environment) {
 
 /** Returns the art of the extinguisher `model` and of what its agent does to a fire of `classCode`. */
 export function getExtinguisherArt(model, classCode) {
-  const { spray, gentleSpray, impact, residue } = DISCHARGE_ART_BY_AGENT[model.agentId];
+  const { spray, gentleSpray, impact, residueByClass } = DISCHARGE_ART_BY_AGENT[model.agentId];
   const compatibility = getCompatibility(model.agentId, classCode);
-  const rating = getRating(compatibility);
+  const residue = residueByClass?.[classCode];
   return {
     outlet: heldOutlets[model.id],
     spray: isAppliedGently(model.agentId, classCode) ? gentleSpray : spray,
     impact,
-    ...(rating === 'rated' && residue && { residue }),
-    ...(rating === 'dangerous' && CONSEQUENCE_ART_BY_CLASS[classCode]),
+    ...(residue && { residue }),
+    ...(compatibility.escalates && CONSEQUENCE_ART_BY_CLASS[classCode]),
     ...(compatibility.warning && { oilSplash: sheets.oilSplash }),
   };
 }
