@@ -9,10 +9,8 @@ function createProject(platform, testMatch) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/checkWorklets.js', '<rootDir>/test/support/setUpJest.js'],
-    // uuid and three ship only as ES modules, and @gorhom/bottom-sheet has worklets for Babel to compile.
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(uuid|three|@gorhom|'),
-    ),
+    // uuid and three ship only as ES modules.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(uuid|three|')),
   };
 }
 
