@@ -7,7 +7,7 @@ import { traceScene } from './rendering/traceScene.js';
 
 const FUEL_WIDTH_PIXELS = 420;
 /** The space around the object that holds its contact shadow, in fire widths. */
-const SHADOW_MARGIN = 0.22;
+const SHADOW_MARGIN = 0.24;
 
 // Neutral light from above suits any real room. The two side lights put highlights on metal.
 const AMBIENT_COLOR = toLinearColor('#fff', 0.22);
@@ -27,7 +27,7 @@ function fitFrame(room) {
     [min.z, max.z].flatMap((z) => [projectPoint([min.x, y, z]), projectPoint([max.x, y, z])]),
   );
   const width = 2 * (Math.max(...corners.map(({ x }) => Math.abs(x - 0.5))) + SHADOW_MARGIN);
-  const top = Math.min(...corners.map(({ y }) => y)) - SHADOW_MARGIN / 2;
+  const top = Math.min(...corners.map(({ y }) => y)) - SHADOW_MARGIN;
   const height = Math.max(...corners.map(({ y }) => y)) + SHADOW_MARGIN - top;
   return {
     width: Math.round(width * FUEL_WIDTH_PIXELS),

@@ -11,7 +11,8 @@ const MAX_RAY_DISTANCE = 50;
 const MAX_DIRECT_RADIANCE = 10;
 const MAX_INDIRECT_RADIANCE = 2;
 const MIN_INDIRECT_ROUGHNESS = 0.35;
-const SHADOW_OPACITY = 0.85;
+const CONTACT_SHADOW_OPACITY = 0.85;
+const CONTACT_SHADOW_DISTANCE = 0.3;
 
 /** The power heuristic of multiple importance sampling. */
 function getSampleWeight(pdf, otherPdf) {
@@ -98,13 +99,13 @@ export class PathTracer {
     }
   }
 
-  /** A shadow catcher has no color. It is opaque where geometry hides the space above it. */
+  /** A shadow catcher has no color. It is opaque where nearby geometry hides the space above it. */
   addContactShadow() {
     const { brdf, lightDirection, sampler, surface } = this;
     brdf.basis.setNormal(surface.normal);
     brdf.basis.getDirection(sampler.getNext() ** 0.2, sampler.getNext(), lightDirection);
-    if (this.intersector.intersectRay(surface.position, lightDirection, MAX_RAY_DISTANCE, true)) {
-      this.alphaSum += SHADOW_OPACITY;
+    if (this.intersector.intersectRay(surface.position, lightDirection, CONTACT_SHADOW_DISTANCE, true)) {
+      this.alphaSum += CONTACT_SHADOW_OPACITY;
     }
   }
 
