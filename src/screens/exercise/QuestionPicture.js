@@ -36,7 +36,7 @@ export function QuestionPicture({ question }) {
   return (
     <Card isPadded={false} style={[styles.picture, { height: pictureHeight }]}>
       {question.matchesStill ? (
-        <Picture source={fireStills[question.classCode]} style={StyleSheet.absoluteFill} />
+        <Picture source={fireStills[question.classCode]} contentPosition="bottom" style={StyleSheet.absoluteFill} />
       ) : (
         <LocationEmblem iconName={getLocation(question.locationId).iconName} size={pictureHeight / 2} />
       )}

@@ -8,7 +8,7 @@ import { colors, radii, spacing } from '../../components/theme';
 export function FireClassPicture({ classCode, aspectRatio }) {
   return (
     <View style={{ aspectRatio }}>
-      <Picture source={fireStills[classCode]} style={StyleSheet.absoluteFill} />
+      <Picture source={fireStills[classCode]} contentPosition="bottom" style={StyleSheet.absoluteFill} />
       <View style={styles.symbol}>
         <ClassSymbol classCode={classCode} size={44} />
       </View>
