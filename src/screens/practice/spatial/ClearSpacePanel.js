@@ -9,6 +9,7 @@ export function ClearSpacePanel({ placement, dispatch, onFallbackToScreen }) {
   const { t } = useTranslation();
   return (
     <SetupPanel
+      canCoverCenter
       stepNumber={1}
       icon="arrows-out"
       title={t('spatial.clearSpace.title')}

@@ -15,7 +15,17 @@ const STEP_COUNT = 3;
  * The frame of a set-up step over the live view: the header, and a panel at the bottom with the instruction,
  * `children` and `actions`. A `notice` appears under the header. Touches between the two reach the view underneath.
  */
-export function SetupPanel({ stepNumber, icon, tone = 'accent', title, message, notice, actions, children }) {
+export function SetupPanel({
+  stepNumber,
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  notice,
+  actions,
+  canCoverCenter = false,
+  children,
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -35,7 +45,9 @@ export function SetupPanel({ stepNumber, icon, tone = 'accent', title, message, 
         </View>
       </ScreenHeader>
       <View style={styles.noticeArea}>{notice && <Callout role="alert" tone="warning" message={notice} />}</View>
-      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View
+        style={[styles.panel, !canCoverCenter && styles.belowCenter, { paddingBottom: insets.bottom + spacing.md }]}
+      >
         <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.instruction}>
             <View style={styles.titleRow}>
@@ -72,6 +84,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
+  // With large text the instruction scrolls, so that the center mark and the fire stay visible.
+  belowCenter: { maxHeight: '49%' },
   content: { gap: spacing.md },
   instruction: { gap: spacing.xs },
   titleRow: { flexDirection: 'row', gap: spacing.sm },
