@@ -15,24 +15,28 @@ const METAL_POWDER = {
 };
 
 // The outline is a superellipse of this `exponent`. `taper` narrows it toward the back, as perspective does.
-const ROUND = { exponent: 2, taper: 0 };
-const TRAY = { exponent: 7, taper: 0.4 };
+const ROUND = { exponent: 2, taper: 0, frontDepth: 0.15 };
+const TRAY = { exponent: 7, taper: 0.4, frontDepth: 0.15 };
 
 export const RESIDUE_STYLES = {
   foamRound: { ...FOAM, ...ROUND },
   foamTray: { ...FOAM, ...TRAY },
-  metalPowder: { ...METAL_POWDER, ...TRAY, exponent: 3 },
+  metalPowder: { ...METAL_POWDER, ...TRAY, exponent: 4, frontDepth: 0.21 },
 };
 
 function sampleRelief(x, y) {
   return sampleBillows(x * 1.5, y * 3.2, x * 0.6) + 0.4 * sampleBillows(x * 4.4, y * 8, x * 1.3 + y * 2.1);
 }
 
-export function drawResidue(frame, _phase, { litColor, shadowColor, moundHeight, lumpiness, grain, exponent, taper }) {
+export function drawResidue(
+  frame,
+  _phase,
+  { litColor, shadowColor, moundHeight, lumpiness, grain, exponent, taper, frontDepth },
+) {
   frame.drawShader((x, y) => {
     const relief = sampleRelief(x, y);
     const across = Math.abs(x) / (0.48 * (1 - taper * y));
-    const along = Math.abs(y) / (y > 0 ? 0.15 + moundHeight : 0.15);
+    const along = Math.abs(y) / (y > 0 ? 0.15 + moundHeight : frontDepth);
     const distance = (across ** exponent + along ** exponent) ** (1 / exponent) - relief * 0.16;
     const slope = relief - sampleRelief(x - 0.006, y + 0.008);
     const speckle = (sampleNoise(x * 17, y * 21, x * 3.3 + y * 4.7) - 0.5) * grain;

@@ -1,26 +1,25 @@
 import { useAnimatedStyle } from 'react-native-reanimated';
+import { getFlameHeight } from '../../../modules/simulation/aimZones';
 import { Flames } from './Flames';
 import { toScreenPoint } from './sceneLayout';
-import { getFlameSize, mapRange } from './sceneMotion';
+import { mapRange } from './sceneMotion';
 import { SEPARATE_LAYER } from './separateLayer';
 import { Sprite } from './Sprite';
-import { useSceneValue } from './useSceneState';
+import { useRoundedIntensity, useSceneValue } from './useSceneState';
 
 const GLOW_CENTER = { x: 0, y: 0.35 };
 
 function Smoke({ sheet, layoutFrame, sceneState }) {
   const fireSec = useSceneValue(sceneState, 'fireSec');
-  const smokeStyle = useAnimatedStyle(() => {
-    const state = sceneState.get();
-    return {
-      opacity: mapRange(state.intensity, [0, 35, 70], [0.35, 0.72, 0.95]),
-      transform: [
-        SEPARATE_LAYER,
-        { translateY: -getFlameSize(state).height * 0.35 * layoutFrame.width },
-        { scale: mapRange(state.intensity, [0, 100], [0.85, 1.35]) },
-      ],
-    };
-  });
+  const intensity = useRoundedIntensity(sceneState);
+  const smokeStyle = useAnimatedStyle(() => ({
+    opacity: mapRange(intensity.get(), [0, 35, 70], [0.35, 0.72, 0.95]),
+    transform: [
+      SEPARATE_LAYER,
+      { translateY: -getFlameHeight(intensity.get()) * 0.35 * layoutFrame.width },
+      { scale: mapRange(intensity.get(), [0, 100], [0.85, 1.35]) },
+    ],
+  }));
   return (
     <Sprite
       sheet={sheet}
@@ -33,9 +32,10 @@ function Smoke({ sheet, layoutFrame, sceneState }) {
 }
 
 function Glow({ sheet, layoutFrame, sceneState, firelight }) {
+  const intensity = useRoundedIntensity(sceneState);
   const glowStyle = useAnimatedStyle(() => ({
     opacity: firelight.get() * 0.62,
-    transform: [SEPARATE_LAYER, { scale: mapRange(sceneState.get().intensity, [0, 100], [0.8, 1.9]) }],
+    transform: [SEPARATE_LAYER, { scale: mapRange(intensity.get(), [0, 100], [0.8, 1.9]) }],
   }));
   return (
     <Sprite
@@ -49,13 +49,12 @@ function Glow({ sheet, layoutFrame, sceneState, firelight }) {
 
 function Sparks({ sheet, layoutFrame, sceneState }) {
   const fireSec = useSceneValue(sceneState, 'fireSec');
-  const sparksStyle = useAnimatedStyle(() => {
-    const { intensity, burnLevel } = sceneState.get();
-    return {
-      opacity: burnLevel,
-      transform: [SEPARATE_LAYER, { scale: mapRange(intensity, [0, 30, 100], [0.55, 0.95, 1.35]) }],
-    };
-  });
+  const burnLevel = useSceneValue(sceneState, 'burnLevel');
+  const intensity = useRoundedIntensity(sceneState);
+  const sparksStyle = useAnimatedStyle(() => ({
+    opacity: burnLevel.get(),
+    transform: [SEPARATE_LAYER, { scale: mapRange(intensity.get(), [0, 30, 100], [0.55, 0.95, 1.35]) }],
+  }));
   return (
     <Sprite
       sheet={sheet}

@@ -10,7 +10,7 @@ export function OilSplash({ sheet, layoutFrame, sceneState }) {
   const spraySec = useSceneValue(sceneState, 'spraySec');
   const splashStyle = useAnimatedStyle(() => ({
     opacity: hitLevel.get(),
-    transform: [SEPARATE_LAYER, { scale: mapRange(hitLevel.get(), [0, 0.6], [0.6, 1]) }],
+    transform: [SEPARATE_LAYER, { scale: mapRange(hitLevel.get(), [0, 0.6], [0.7, 1.35]) }],
   }));
   return (
     <Sprite

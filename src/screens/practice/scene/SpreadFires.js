@@ -5,7 +5,7 @@ import { toScreenPoint } from './sceneLayout';
 import { mapRange } from './sceneMotion';
 import { SEPARATE_LAYER } from './separateLayer';
 import { Sprite } from './Sprite';
-import { useSceneValue } from './useSceneState';
+import { useRoundedIntensity, useSceneValue } from './useSceneState';
 
 const GLOW_RADIUS = 1.05;
 const TIME_OFFSETS_SEC = [0.23, 0.7];
@@ -22,17 +22,16 @@ function getFloorSpreadPoints({ width, height, fuelCenter, fuelWidth, floorY }) 
 /** A flame and its glow, in a square that is centered on `point` and grows from there. */
 function SpreadFire({ point, pointIndex, art, layoutFrame, sceneState }) {
   const fireSec = useSceneValue(sceneState, 'fireSec');
-  const fireStyle = useAnimatedStyle(() => {
-    const { spreadLevel, intensity } = sceneState.get();
-    return {
-      opacity: mapRange(spreadLevel, [0, 0.3], [0, 1]),
-      transform: [
-        SEPARATE_LAYER,
-        { scaleX: mapRange(spreadLevel, [0, 1], [0.3, 1]) * (pointIndex === 0 ? 1 : -1) },
-        { scaleY: mapRange(spreadLevel, [0, 1], [0.1, 1]) * mapRange(intensity, [0, 100], [0.6, 1.5]) },
-      ],
-    };
-  });
+  const spreadLevel = useSceneValue(sceneState, 'spreadLevel');
+  const intensity = useRoundedIntensity(sceneState);
+  const fireStyle = useAnimatedStyle(() => ({
+    opacity: mapRange(spreadLevel.get(), [0, 0.3], [0, 1]),
+    transform: [
+      SEPARATE_LAYER,
+      { scaleX: mapRange(spreadLevel.get(), [0, 1], [0.3, 1]) * (pointIndex === 0 ? 1 : -1) },
+      { scaleY: mapRange(spreadLevel.get(), [0, 1], [0.1, 1]) * mapRange(intensity.get(), [0, 100], [0.6, 1.5]) },
+    ],
+  }));
   const { x, y } = toScreenPoint(point, layoutFrame);
   const width = layoutFrame.width * point.width;
   const halfSize = art.spreadFlame.bounds.maxY * width;

@@ -4,7 +4,7 @@ import { getScreenFireFrame } from './sceneLayout';
 
 /** The tip at rest: a share of the viewport's width, and of the height below the fuel. */
 const REST_X_RATIO = 0.62;
-const REST_Y_RATIO = 0.52;
+const REST_Y_RATIO = 0.44;
 /** The share of the target's sideways movement that the tip follows. The outlet turns to cover the rest. */
 const FOLLOW_RATIO = 0.2;
 const MAX_OUTLET_ANGLE = 0.75;

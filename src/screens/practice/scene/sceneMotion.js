@@ -3,7 +3,7 @@ import { interpolate } from 'react-native-reanimated';
 import { getFlameHeight } from '../../../modules/simulation/aimZones';
 
 /** Every repeating change of brightness or position uses these, so that nothing flashes three times a second. */
-export const FREQUENCIES_HZ = { slowFlicker: 0.9, fastFlicker: 2.3, sputter: 2.5, shake: 2.8 };
+const FREQUENCIES_HZ = { slowFlicker: 0.9, fastFlicker: 2.3, sputter: 2.5, shake: 2.8 };
 
 const SPUTTER_CHARGE_RATIO = 0.16;
 const SHAKE_DURATION_SEC = 1.1;

@@ -37,3 +37,8 @@ export function useSceneState({ startIntensity, runValues, consequence, hasSprea
 export function useSceneValue(sceneState, key) {
   return useDerivedValue(() => sceneState.get()[key]);
 }
+
+/** Returns the intensity as a whole number, for a large or soft view that need not be restyled on every step. */
+export function useRoundedIntensity(sceneState) {
+  return useDerivedValue(() => Math.round(sceneState.get().intensity));
+}
