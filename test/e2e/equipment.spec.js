@@ -137,6 +137,15 @@ test('leaving the Viewer unmounts its frames', async ({ app, page }) => {
 test.describe('on a small phone', () => {
   test.use({ viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20, bottom: 0 }, reducedMotion: 'reduce' });
 
+  test('text that overflows the sheet scrolls', async ({ app, page }) => {
+    await openViewer(app, 'abc10lb');
+    await app.tapControl('Gauge');
+    await waitUntilStill(app);
+    const from = await app.getCenter(page.getByText(/^Shows the pressure/));
+    await app.dragFingers([{ from, to: { x: from.x, y: from.y - 120 } }]);
+    await expect(page.getByText(/The needle is in the green/)).toBeInViewport({ ratio: 0.99 });
+  });
+
   for (const { id: modelId, components } of models) {
     test(`the sheet covers no selected part of ${modelId}`, async ({ app, page }) => {
       await openViewer(app, modelId);

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { stageImages } from '../../../../assets/extinguishers';
 import { Gradient } from '../../../components/Gradient';
 import { Picture } from '../../../components/Picture';
-import { spacing } from '../../../components/theme';
+import { sizes, spacing } from '../../../components/theme';
 import { getRectStyle, LAYOUT_SCALE } from './CanvasImage';
 import { createStageGesture } from './createStageGesture';
 import { HotspotMarker } from './HotspotMarker';
@@ -47,6 +47,7 @@ export function ModelStage({ label, viewerModel, stage, selectedPart, isExploded
           />
         ))}
         <Gradient from="top" style={styles.topFade} />
+        <Gradient from="bottom" style={styles.bottomFade} />
       </View>
     </GestureDetector>
   );
@@ -55,5 +56,6 @@ export function ModelStage({ label, viewerModel, stage, selectedPart, isExploded
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, bottom: 0, left: '-30%', right: '-30%' },
   canvas: { transformOrigin: 'left top', pointerEvents: 'none' },
+  bottomFade: { bottom: 0, left: 0, right: 0, height: sizes.touchTarget + spacing.xl },
   topFade: { top: 0, left: 0, right: 0, height: spacing.md },
 });

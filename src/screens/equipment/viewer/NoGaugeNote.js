@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { sizes, spacing } from '../../../components/theme';
+import { colors, radii, sizes, spacing } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 
 /** Explains why the carbon dioxide extinguisher is the one without a gauge. */
@@ -39,12 +39,15 @@ const styles = StyleSheet.create({
   link: {
     position: 'absolute',
     top: 0,
-    left: spacing.screen,
-    maxWidth: '33%',
+    left: spacing.md,
+    maxWidth: '38%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.small,
+    backgroundColor: colors.overlay,
   },
   label: { flexShrink: 1 },
 });

@@ -10,6 +10,9 @@ export function PartList({ parts, onSelect }) {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
       <View role="toolbar" aria-label={t('equipment.viewer.parts')} style={styles.row}>
+        <Text aria-hidden variant="overline" color="secondaryText" maxFontSizeMultiplier={1.3}>
+          {t('equipment.viewer.parts')}
+        </Text>
         {parts.map(({ id, name }) => (
           <Touchable key={id} label={localize(name)} style={styles.button} onPress={() => onSelect(id)}>
             <Text variant="captionStrong">{localize(name)}</Text>
@@ -21,7 +24,7 @@ export function PartList({ parts, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.screen },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.screen },
   button: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

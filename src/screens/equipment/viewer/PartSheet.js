@@ -1,6 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { Heading } from '../../../components/Heading';
 import { IconButton } from '../../../components/IconButton';
 import { IconText } from '../../../components/IconText';
@@ -8,6 +9,9 @@ import { Text } from '../../../components/Text';
 import { colors, contentColumn, radii, spacing } from '../../../components/theme';
 import { useLocalization } from '../../../modules/localization/useLocalization';
 import { CAMERA_TIMING } from './timing';
+
+// Longer than the distance at which a scroll starts, so that text which overflows scrolls before the sheet moves.
+const CLOSE_DRAG_DISTANCE = 24;
 
 // The library's own handle and background carry English accessibility labels.
 function SheetHandle() {
@@ -35,6 +39,7 @@ export function PartSheet({ parts, part, height, onSelect, onClose }) {
       enableDynamicSizing={false}
       enableOverDrag={false}
       enablePanDownToClose
+      activeOffsetY={CLOSE_DRAG_DISTANCE}
       animationConfigs={CAMERA_TIMING}
       accessible={false}
       accessibilityRole="none"
@@ -54,14 +59,20 @@ export function PartSheet({ parts, part, height, onSelect, onClose }) {
         <IconButton icon="caret-right" label={t('equipment.part.next')} onPress={() => selectNeighbor(1)} />
         <IconButton icon="x" label={t('common.close')} onPress={onClose} />
       </View>
-      <BottomSheetScrollView key={part.id} tabIndex={0} persistentScrollbar contentContainerStyle={styles.content}>
+      <ScrollView
+        key={part.id}
+        tabIndex={0}
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <Text>{localize(part.function)}</Text>
         <IconText icon="list-checks" iconColor="success" variant="caption" color="secondaryText">
           <Text variant="captionStrong">{t('equipment.part.monthlyCheck')}</Text>
           {'\n'}
           {localize(part.monthlyCheck)}
         </IconText>
-      </BottomSheetScrollView>
+      </ScrollView>
     </BottomSheet>
   );
 }

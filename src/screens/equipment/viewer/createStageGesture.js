@@ -1,5 +1,5 @@
 import { Gesture } from 'react-native-gesture-handler';
-import { cancelAnimation, withDecay, withTiming } from 'react-native-reanimated';
+import { withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DEFAULT_CAMERA, panCamera, zoomCamera } from './camera';
 import { findNearestPartId } from './hotspots';
@@ -29,7 +29,8 @@ function createDrag({ rotation, explodeProgress, camera, framing }, isExploded) 
     .averageTouches(true)
     .onBegin(() => {
       if (canTurn()) {
-        cancelAnimation(rotation);
+        // Setting a plain value stops the momentum of the previous drag.
+        rotation.set(rotation.get());
       }
     })
     .onChange(({ changeX, changeY, numberOfPointers }) => {
