@@ -105,3 +105,12 @@ test('the regional note in Spanish says that class C in Spain means gases', asyn
   await pressControl('Nota regional');
   expect(screen.getByText(/En España, la clase C significa gases/)).toBeOnTheScreen();
 });
+
+test('the link back from the Viewer returns to the agent without growing the stack', async () => {
+  await renderApp();
+  await pressControl('Carbon dioxide');
+  await pressControl('See its extinguisher in 3D');
+  await pressControl('About this agent');
+  await pressControl('Back');
+  expect(getHeading('Start here')).toBeOnTheScreen();
+});
