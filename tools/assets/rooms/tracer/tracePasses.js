@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import Tinypool from 'tinypool';
+import { Tinypool } from 'tinypool';
 import { packModel } from './packModel.js';
 import { createSharedArray } from './sharedArrays.js';
 

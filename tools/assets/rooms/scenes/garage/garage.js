@@ -125,6 +125,7 @@ function createFurnishings() {
       repeatItem(2, (index) => createTire([index * 0.025, index * TIRE_WIDTH, 0])),
     ),
     createCardboardBox([0.36, 0.24, 0.3], BOXES_POSITION, 0.35),
+    createCardboardBox([0.38, 0.32, 0.32], [-0.92, 0, -0.56], 0.15),
     createRag(shopRag, 0.26, [BOXES_POSITION[0], 0.24, BOXES_POSITION[2]]),
     createHazardTape(6, [0, 0, 1.02], 0.32),
     createWrench(0.26, [0.2, 0, 0.45], [-QUARTER_TURN, 0.9, 0]),
@@ -134,6 +135,8 @@ function createFurnishings() {
       materials.orange,
       0.009,
       [
+        [3.4, -1.2],
+        [2.2, -0.2],
         [1.4, -0.1],
         [0.7, 0.2],
         [0.62, 0.6],
