@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getAgent, getCompatibility, questions } from '../../src/modules/catalog/catalog';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../src/screens/exercise/useDoubleTapGuard';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/useDoubleTapGuard';
 import { pressAndroidBack } from '../support/deviceEvents';
 import { getCorrectAgentId, getIncorrectAgentId } from '../support/exerciseAnswers';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';

@@ -43,6 +43,7 @@ for (const { name, openState } of screenStates) {
     await page.waitForTimeout(SETTLE_DURATION_MS);
     if (fontScale !== 1) {
       await page.evaluate(scaleText, fontScale);
+      await page.waitForTimeout(SETTLE_DURATION_MS);
     }
     for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber++) {
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}-${pageNumber}.png`) });

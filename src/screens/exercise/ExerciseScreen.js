@@ -8,13 +8,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { useLeaveConfirmation } from '../../components/useLeaveConfirmation';
 import { isAnswerCorrect } from '../../modules/exercise/grading';
 import { useHaptics } from '../../modules/settings/useHaptics';
 import { AnswerFeedback } from './AnswerFeedback';
 import { AnswerOptions } from './AnswerOptions';
 import { QuestionPrompt } from './QuestionPrompt';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useExercise } from './useExercise';
 
 export function ExerciseScreen({ navigation }) {

@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
 import { findModel, findScenario, getAgent } from '../../modules/catalog/catalog';
+import { getAnswerCounts } from '../../modules/exercise/answerCounts';
 import { useLocalization } from '../../modules/localization/useLocalization';
 import { getScoreTone, isAssessmentPassed, isWithdrawal } from '../../modules/scoring/attemptStatus';
 import { MAX_POINTS, MAX_SCORE, PASS_SCORE } from '../../modules/scoring/scoring';
@@ -37,8 +38,7 @@ function findStatus(attempt, t) {
     return { text: t('result.score.notPassed', { passScore: PASS_SCORE }), color: getScoreTone(attempt) };
   }
   if (attempt.agentIdByQuestionId) {
-    const questionCount = Object.keys(attempt.agentIdByQuestionId).length;
-    const correctCount = Math.round((attempt.score / MAX_SCORE) * questionCount);
+    const { correctCount, answerCount: questionCount } = getAnswerCounts(attempt);
     return { text: t('result.score.correctAnswers', { correctCount, questionCount }), color: getScoreTone(attempt) };
   }
   return null;

@@ -1,24 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading } from '../../../components/Heading';
 import { Text } from '../../../components/Text';
 import { colors, contentColumn, spacing } from '../../../components/theme';
+import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
 
-const DOUBLE_TAP_WINDOW_MS = 350;
-
-/**
- * One question or explanation. Its `actions` ignore touches for DOUBLE_TAP_WINDOW_MS after mounting, so
- * that a double tap cannot answer the next question. `actions` scroll with `children`, so they come after every cue.
- */
+/** One question or explanation. `actions` scroll with `children`, so that they come after every cue. */
 export function StepPanel({ overline, title, actions, children }) {
   const insets = useSafeAreaInsets();
-  const [isInteractive, setIsInteractive] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isInputLocked = useDoubleTapGuard(title);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -38,7 +29,7 @@ export function StepPanel({ overline, title, actions, children }) {
         </Heading>
       </View>
       {children}
-      <View style={[styles.actions, !isInteractive && styles.inert]}>{actions}</View>
+      <View style={[styles.actions, isInputLocked && styles.inert]}>{actions}</View>
     </ScrollView>
   );
 }

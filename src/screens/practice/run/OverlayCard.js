@@ -18,7 +18,7 @@ export function OverlayCard({ title, actions, children }) {
 }
 
 const styles = StyleSheet.create({
-  area: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  area: { flex: 1, pointerEvents: 'box-none' },
   card: { flexShrink: 1, borderRadius: radii.sheet, backgroundColor: colors.surface, overflow: 'hidden' },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.screen, paddingBottom: spacing.xs },
   actions: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },

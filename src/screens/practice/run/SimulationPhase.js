@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../../components/Gradient';
 import { contentColumn, spacing } from '../../../components/theme';
 import { getAgent } from '../../../modules/catalog/catalog';
+import { useSettings } from '../../../modules/settings/useSettings';
 import { AimSurface } from './AimSurface';
 import { BriefingCard } from './BriefingCard';
 import { ControlRow } from './ControlRow';
@@ -16,6 +17,9 @@ import { StatusRows } from './StatusRows';
 import { useRunGestures } from './useRunGestures';
 import { useRunSnapshot } from './useRunSnapshot';
 
+// From this screen height in points, the controls fit under the first briefing, which explains them.
+const MIN_PREVIEW_HEIGHT = 720;
+
 const selectStatus = (snapshot) => snapshot.status;
 
 /**
@@ -25,10 +29,13 @@ const selectStatus = (snapshot) => snapshot.status;
 export function SimulationPhase({ mode, scenario, model, run, sceneImages, interruption, onUseScreenScene, onQuit }) {
   const { controller } = run;
   const insets = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
+  const { hasSeenControls } = useSettings().settings;
   const status = useRunSnapshot(controller, selectStatus);
   const isRunning = status === 'running';
   const isGuided = mode === 'guided';
   const isInterrupted = interruption !== null && status !== 'ended';
+  const areControlsShown = isRunning || (status === 'ready' && !hasSeenControls && height >= MIN_PREVIEW_HEIGHT);
   const agent = getAgent(model.agentId);
   const technique = getTechnique(agent, scenario.classCode);
   const { aimGesture, squeezeGesture } = useRunGestures(run, isRunning);
@@ -41,6 +48,7 @@ export function SimulationPhase({ mode, scenario, model, run, sceneImages, inter
 
   return (
     <View style={StyleSheet.absoluteFill}>
+      <Gradient from="top" style={styles.topShade} />
       <Gradient from="bottom" style={styles.bottomShade} />
       {isRunning && isGuided && <BaseZoneGuide run={run} />}
       {isRunning && <Reticle run={run} isZoneShown={mode !== 'assessment'} />}
@@ -51,11 +59,6 @@ export function SimulationPhase({ mode, scenario, model, run, sceneImages, inter
         </StatusRows>
         {isRunning && isGuided && <StepChips controller={controller} agent={agent} />}
         <View style={styles.stage}>
-          {status === 'ended' ? (
-            <EndingBanner controller={controller} />
-          ) : (
-            <ControlRow run={run} squeezeGesture={squeezeGesture} isEnabled={isRunning} />
-          )}
           {status === 'ready' && !isInterrupted && (
             <BriefingCard
               model={model}
@@ -75,6 +78,8 @@ export function SimulationPhase({ mode, scenario, model, run, sceneImages, inter
               onQuit={onQuit}
             />
           )}
+          {areControlsShown && <ControlRow run={run} squeezeGesture={squeezeGesture} isEnabled={isRunning} />}
+          {status === 'ended' && <EndingBanner controller={controller} />}
         </View>
       </View>
     </View>
@@ -82,7 +87,8 @@ export function SimulationPhase({ mode, scenario, model, run, sceneImages, inter
 }
 
 const styles = StyleSheet.create({
+  topShade: { top: 0, left: 0, right: 0, height: '32%', opacity: 0.85 },
   bottomShade: { bottom: 0, left: 0, right: 0, height: 200, opacity: 0.8 },
   hud: { ...contentColumn, flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
-  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  stage: { flex: 1, gap: spacing.sm, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

@@ -8,25 +8,22 @@ export function useRunValues({ controller, scenario, aimPoint }) {
   const intensity = useSharedValue(scenario.startIntensity);
   const chargeRatio = useSharedValue(1);
   const isDischarging = useSharedValue(false);
-  const isPinPulled = useSharedValue(false);
   const sweptRange = useSharedValue(getSweptRange([]));
 
   useEffect(
     () =>
       controller?.subscribe(() => {
         const runState = controller.getRunState();
-        const snapshot = controller.getSnapshot();
         intensity.set(runState.intensity);
         chargeRatio.set(getChargeRatio(runState));
-        isDischarging.set(snapshot.isSqueezing);
-        isPinPulled.set(snapshot.isPinPulled || runState.isPinOut);
+        isDischarging.set(controller.getSnapshot().isSqueezing);
         sweptRange.set(getSweptRange(runState.dischargeSamples));
       }),
-    [controller, intensity, chargeRatio, isDischarging, isPinPulled, sweptRange],
+    [controller, intensity, chargeRatio, isDischarging, sweptRange],
   );
 
   return useMemo(
-    () => ({ intensity, chargeRatio, isDischarging, isPinPulled, sweptRange, aimPoint }),
-    [intensity, chargeRatio, isDischarging, isPinPulled, sweptRange, aimPoint],
+    () => ({ intensity, chargeRatio, isDischarging, sweptRange, aimPoint }),
+    [intensity, chargeRatio, isDischarging, sweptRange, aimPoint],
   );
 }
