@@ -71,7 +71,9 @@ describe('what happened', () => {
     await renderApp();
     await withdrawFrom('officeSmall1');
 
-    expect(screen.getByText(/^Leaving is always allowed.*you could also practice on it\.$/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Leaving is always allowed.*you could also practice on it in the app\.$/),
+    ).toBeOnTheScreen();
   });
 });
 

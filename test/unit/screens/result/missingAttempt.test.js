@@ -40,7 +40,7 @@ async function renderRoute(route) {
 
 test.each(resultRoutes)('$name leads Home from an attempt that no longer exists', async (route) => {
   await renderRoute(route);
-  expect(screen.getByRole('heading', { name: 'This attempt is no longer here' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'This session is no longer here' })).toBeOnTheScreen();
   await pressControl('Go to Home');
 
   expect(screen.getByText('Home screen')).toBeOnTheScreen();
