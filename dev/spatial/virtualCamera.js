@@ -1,7 +1,7 @@
 // A camera is `{ x, z, yawDegrees, pitchDegrees }` at EYE_HEIGHT_METERS over the floor, which is y = 0.
 // At zero yaw it faces -Z. Positive yaw turns left and positive pitch looks up.
 
-export const EYE_HEIGHT_METERS = 1.4;
+const EYE_HEIGHT_METERS = 1.4;
 export const VERTICAL_FIELD_OF_VIEW_DEGREES = 64;
 export const INITIAL_CAMERA = { x: 0, z: 0, yawDegrees: 0, pitchDegrees: -27 };
 

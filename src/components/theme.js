@@ -21,7 +21,7 @@ export const colors = {
 };
 
 // One family per weight: on Android, fontWeight on a custom family falls back to the system font.
-export const fonts = {
+const fonts = {
   regular: 'Barlow-Regular',
   semiBold: 'Barlow-SemiBold',
   display: 'BarlowSemiCondensed-Bold',
@@ -38,7 +38,7 @@ export const typography = {
   overline: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16, letterSpacing: 1, textTransform: 'uppercase' },
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24 };
 
 export const radii = { small: 12, card: 18, sheet: 28, full: 999 };
 

@@ -45,10 +45,6 @@ export function getModel(modelId) {
   return findModel(modelId) ?? throwUnknownId('modelId', modelId, 'models.json');
 }
 
-export function getQuestion(questionId) {
-  return findQuestion(questionId) ?? throwUnknownId('questionId', questionId, 'questions.json');
-}
-
 export function getScenario(scenarioId) {
   return findScenario(scenarioId) ?? throwUnknownId('scenarioId', scenarioId, 'scenarios.json');
 }

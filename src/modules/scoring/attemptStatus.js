@@ -1,7 +1,5 @@
 import { MAX_SCORE, PASS_SCORE } from './scoring';
 
-export { PASS_SCORE };
-
 const MIN_WARNING_SCORE = 50;
 
 // The tone of these outcomes does not depend on the score. Leaving a fire is never shown as a failure.

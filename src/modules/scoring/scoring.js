@@ -3,7 +3,7 @@ import { calculateSum } from '../../utils/numbers';
 export const MAX_SCORE = 100;
 export const PASS_SCORE = 80;
 export const MIN_PASSING_AIM = 0.5;
-export const CRITICAL_ERROR_MAX_SCORE = 20;
+const CRITICAL_ERROR_MAX_SCORE = 20;
 export const POINTS_PER_DECISION = 10;
 export const MAX_POINTS = { decisions: 30, agentChoice: 25, technique: 25, outcome: 20 };
 

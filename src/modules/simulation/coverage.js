@@ -1,7 +1,7 @@
 import { clamp } from '../../utils/numbers';
 import { FIRE_HALF_WIDTH, isFinitePoint } from './aimZones';
 
-export const COVERAGE_WINDOW_TICKS = 20;
+const COVERAGE_WINDOW_TICKS = 20;
 
 /** Returns the samples of the last COVERAGE_WINDOW_TICKS ticks, with one added for a finite `dischargePoint`. */
 export function advanceDischargeSamples(dischargeSamples, tickNumber, dischargePoint) {

@@ -3,7 +3,7 @@ import { TICKS_PER_SECOND } from '../../modules/simulation/simulation';
 import { calculateMean, clamp } from '../../utils/numbers';
 
 // The charts draw one view per mark and per column, so these bound the view count for a trace of any length.
-export const MAX_AIM_MARK_COUNT = 48;
+const MAX_AIM_MARK_COUNT = 48;
 export const INTENSITY_COLUMN_COUNT = 24;
 
 /** The region of the aim chart, in fire widths. */

@@ -3,7 +3,7 @@
 // point that is shown at the viewport's center.
 import { clamp } from '../../../utils/numbers';
 
-export const MAX_ZOOM = 3;
+const MAX_ZOOM = 3;
 export const DEFAULT_CAMERA = { zoom: 1, offsetX: 0, offsetY: 0 };
 
 /** The largest scale at zoom 1, in points per canvas pixel. It leaves one image pixel per point at MAX_ZOOM. */

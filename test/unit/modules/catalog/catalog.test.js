@@ -14,7 +14,6 @@ import {
   getLocation,
   getModel,
   getModelForAgent,
-  getQuestion,
   getRating,
   getScenario,
   isAppliedGently,
@@ -42,7 +41,6 @@ describe('lookups', () => {
     ['agentId', getAgent],
     ['modelId', getModel],
     ['scenarioId', getScenario],
-    ['questionId', getQuestion],
     ['lessonId', getLesson],
     ['locationId', getLocation],
   ])('an unknown %s throws an error that names it', (parameterName, getRecord) => {

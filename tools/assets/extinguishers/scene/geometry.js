@@ -3,7 +3,7 @@ import { RoundedBoxGeometry } from 'three/addons/geometries/RoundedBoxGeometry.j
 
 const DEFAULT_FILLET_RADIUS = 0.6;
 
-export function createVector(coordinates) {
+function createVector(coordinates) {
   return new THREE.Vector3(...coordinates);
 }
 

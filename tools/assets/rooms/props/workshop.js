@@ -113,7 +113,7 @@ export function createToolBoard(color, position) {
   ]);
 }
 
-export const TOOL_CHEST_HEIGHT = 0.9;
+const TOOL_CHEST_HEIGHT = 0.9;
 
 export function createToolChest(material, position, yaw = 0) {
   const drawers = [
