@@ -6,7 +6,7 @@ import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { contentColumn, sizes, spacing } from './theme';
 
-/** The top bar of a stack screen, below the status bar. `children` take the place of `title`. */
+/** The top bar of a stack screen, below the status bar. `children` replace `title`. */
 export function ScreenHeader({ title, hasCloseIcon = false, trailing, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

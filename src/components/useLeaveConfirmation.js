@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 /**
- * While `isEnabled`, holds back any navigation that removes the screen (close button, Android back) until
+ * While `isEnabled`, blocks any navigation that removes the screen (close button, Android back) until
  * `confirmLeave` is called. A replace action passes, since that is how a flow moves on to its result.
  */
 export function useLeaveConfirmation(isEnabled) {

@@ -5,6 +5,7 @@ import { pressAndroidBack } from '../support/deviceEvents';
 import { getCorrectAgentId, getIncorrectAgentId } from '../support/exerciseAnswers';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { buildExerciseAttempt } from '../support/storedAttempts';
+import { getStoredAttempts } from '../support/storedValues';
 
 // Makes the deep fryer question the first of the next exercise.
 const FRYER_MISS = buildExerciseAttempt({ agentIdByQuestionId: { deepFryer: 'water' } });
@@ -33,8 +34,6 @@ async function answerAllQuestions() {
     await pressAndWait(getAgent(getCorrectAgentId(getShownQuestion())).name.en);
   }
 }
-
-const getStoredAttempts = ({ storage }) => JSON.parse(storage.getStoredValue('attempts'));
 
 test('a question that was missed last time is asked first and says so', async () => {
   await startExercise();

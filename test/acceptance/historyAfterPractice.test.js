@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../dev/createMemoryStorage';
-import {
-  answerDecisions,
-  beginPractice,
-  getStoredAttempts,
-  startRun,
-  sweepUntilResult,
-} from '../support/practiceDriver';
+import { answerDecisions, beginPractice, startRun, sweepUntilResult } from '../support/practiceDriver';
 import { advanceTime, pressControl, relaunchApp, renderApp } from '../support/renderApp';
 import { buildPracticeAttempt } from '../support/storedAttempts';
-import { createStoredValues } from '../support/storedValues';
+import { createStoredValues, getStoredAttempts } from '../support/storedValues';
 
 const SAVE_FAILURE_TEXT = /could not be saved to this device/;
 

@@ -1,11 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { agents, fireClasses, getAgent } from '../../src/modules/catalog/catalog';
 import lessons from '../../src/modules/catalog/data/lessons.json';
-import { pressControl, renderApp } from '../support/renderApp';
+import { getHeading, pressControl, renderApp } from '../support/renderApp';
 
 const SPLASH_WARNING = 'The blast can splash burning oil.';
-
-const getHeading = (name) => screen.getByRole('heading', { name });
 
 describe('acceptance check 2', () => {
   beforeEach(async () => {

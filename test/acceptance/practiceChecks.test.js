@@ -3,7 +3,6 @@ import {
   activateControl,
   answerDecisions,
   beginPractice,
-  getStoredAttempts,
   pressSqueeze,
   releaseSqueeze,
   startRun,
@@ -11,6 +10,7 @@ import {
   waitForResult,
 } from '../support/practiceDriver';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { getStoredAttempts } from '../support/storedValues';
 
 describe('acceptance check 5', () => {
   beforeEach(async () => {

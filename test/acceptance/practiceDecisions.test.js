@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { getScenario } from '../../src/modules/catalog/catalog';
 import { pressAndroidBack } from '../support/deviceEvents';
-import {
-  answerDecisions,
-  beginPractice,
-  getStoredAttempts,
-  openSetup,
-  pressAnswer,
-  waitForResult,
-} from '../support/practiceDriver';
+import { answerDecisions, beginPractice, openSetup, pressAnswer, waitForResult } from '../support/practiceDriver';
 import { pressControl, renderApp } from '../support/renderApp';
 import { buildPracticeAttempt } from '../support/storedAttempts';
+import { getStoredAttempts } from '../support/storedValues';
 
 describe('the Practice tab', () => {
   test('shows the latest score of a class', async () => {

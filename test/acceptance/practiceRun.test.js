@@ -7,7 +7,6 @@ import {
   answerDecisions,
   chooseModel,
   dragAim,
-  getStoredAttempts,
   prepareRun,
   pressSqueeze,
   releaseSqueeze,
@@ -15,6 +14,7 @@ import {
   waitForResult,
 } from '../support/practiceDriver';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { getStoredAttempts } from '../support/storedValues';
 
 const OFFICE_WATER = { scenarioId: 'officeSmall1', modelId: 'water9l' };
 

@@ -3,13 +3,13 @@ import { pressAndroidBack } from '../support/deviceEvents';
 import {
   answerDecisions,
   beginPractice,
-  getStoredAttempts,
   pressSqueeze,
   startRun,
   sweepUntilResult,
   waitForResult,
 } from '../support/practiceDriver';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { getStoredAttempts } from '../support/storedValues';
 
 async function withdrawFrom(scenarioId) {
   await beginPractice({ mode: 'free', scenarioId });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../dev/createMemoryStorage';
 import { advanceTime, pressControl, relaunchApp, renderApp } from '../support/renderApp';
 import { buildPracticeAttempt, buildPracticeAttempts } from '../support/storedAttempts';
-import { createStoredValues } from '../support/storedValues';
+import { createStoredValues, getStoredSettings } from '../support/storedValues';
 
 async function openSettings(options) {
   const services = await renderApp(options);
@@ -13,10 +13,6 @@ async function openSettings(options) {
 async function deleteAllData() {
   await pressControl('Delete all data');
   await pressControl('Delete everything');
-}
-
-function getStoredSettings(storage) {
-  return JSON.parse(storage.getStoredValue('settings'));
 }
 
 describe('a language change', () => {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { setAppState } from '../support/deviceEvents';
-import { getStoredAttempts, pressSqueeze, sweepUntilResult } from '../support/practiceDriver';
-import { advanceTime, pressControl } from '../support/renderApp';
+import { pressSqueeze, sweepUntilResult } from '../support/practiceDriver';
+import { advanceTime, getHeading, pressControl } from '../support/renderApp';
 import { changeSession, getActiveViewName, moveCamera, startSpatialRun } from '../support/spatialDriver';
+import { getStoredAttempts } from '../support/storedValues';
 
 const TRACKING_LOST = { trackingState: 'lost' };
 const TRACKING_RESTORED = { trackingState: 'tracking' };
@@ -13,7 +14,6 @@ const PINCHING_HAND = { ...OPEN_HAND, isPinching: true };
 /** The center of the 320 x 640 test frame, where the fire is placed. */
 const CENTER_X = 160;
 
-const getHeading = (name) => screen.getByRole('heading', { name });
 const isSqueezing = () => screen.queryByRole('button', { name: 'Release' }) !== null;
 const getReticleX = () => getAnimatedStyle(screen.getByTestId('reticle')).transform[0].translateX;
 

@@ -5,7 +5,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { createFakeSpatialSession } from '../../dev/spatial/createFakeSpatialSession';
 import { pressAndroidBack, setAppState } from '../support/deviceEvents';
 import { openSetup } from '../support/practiceDriver';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, getHeading, pressControl, renderApp } from '../support/renderApp';
 import {
   changeSession,
   getActiveViewName,
@@ -25,7 +25,6 @@ const MISS_MESSAGE = /not on a tracked surface/;
 const WALL_POINT = { x: 160, y: 40 };
 const NEAR_FLOOR_POINT = { x: 160, y: 392 };
 
-const getHeading = (name) => screen.getByRole('heading', { name });
 const getOpacity = (element) => getAnimatedStyle(element).opacity;
 
 describe('acceptance check 10', () => {

@@ -1,6 +1,6 @@
 import { models } from '../../src/modules/catalog/catalog';
 import { expect, test } from '../support/previewTest';
-import { getComponentName, getHotspotCenter, openViewer, waitUntilStill } from '../support/viewerStage';
+import { getComponentName, getHotspotCenter, openViewer, waitUntilSettled } from '../support/viewerStage';
 
 const STAGE_CENTER = { x: 195, y: 420 };
 
@@ -27,7 +27,7 @@ async function tapHotspot(app, componentId) {
 
 async function toggleExploded(app) {
   await app.tapControl('Exploded', 'switch');
-  await waitUntilStill(app);
+  await waitUntilSettled(app);
 }
 
 async function pinchAbout(app, { x, y }, startRadius, endRadius) {
@@ -35,14 +35,14 @@ async function pinchAbout(app, { x, y }, startRadius, endRadius) {
     [1, -1].map((side) => ({ from: { x, y: y + side * startRadius }, to: { x, y: y + side * endRadius } })),
     24,
   );
-  await waitUntilStill(app);
+  await waitUntilSettled(app);
 }
 
 async function doubleTap(app, point) {
   // All four events are queued at once, so that a slow machine cannot stretch the interval between the taps.
   const queueTap = () => [app.dispatchTouch('touchStart', [{ id: 0, ...point }]), app.dispatchTouch('touchEnd', [])];
   await Promise.all([...queueTap(), ...queueTap()]);
-  await waitUntilStill(app);
+  await waitUntilSettled(app);
 }
 
 test('acceptance check 4: a full turn plays all 36 frames, the horn opens its sheet, and the parts separate', async ({
@@ -54,13 +54,13 @@ test('acceptance check 4: a full turn plays all 36 frames, the horn opens its sh
   await app.dispatchTouch('touchStart', [{ id: 0, x: 30, y: STAGE_CENTER.y }]);
   for (let x = 34; x <= 342; x += 4) {
     await app.dispatchTouch('touchMove', [{ id: 0, x, y: STAGE_CENTER.y }]);
-    await waitUntilStill(app, 1);
+    await waitUntilSettled(app, 1);
     const visibleFrameIds = await getVisibleFrameIds(app);
     expect(visibleFrameIds).toHaveLength(1);
     playedFrameIds.add(visibleFrameIds[0]);
   }
   await app.dispatchTouch('touchEnd', []);
-  await waitUntilStill(app);
+  await waitUntilSettled(app);
   expect(playedFrameIds.size).toBe(36);
 
   await tapHotspot(app, 'horn');
@@ -104,7 +104,7 @@ test('a drag pans the zoomed model instead of turning it', async ({ app }) => {
   await doubleTap(app, STAGE_CENTER);
   const initialBox = await getBox(app, 'model-canvas');
   await app.dragFingers([{ from: STAGE_CENTER, to: { x: STAGE_CENTER.x + 100, y: STAGE_CENTER.y + 100 } }]);
-  await waitUntilStill(app);
+  await waitUntilSettled(app);
   expect((await getBox(app, 'model-canvas')).x - initialBox.x).toBeGreaterThan(70);
   expect(await getVisibleFrameIds(app)).toEqual(['frame-0']);
 });
@@ -112,7 +112,7 @@ test('a drag pans the zoomed model instead of turning it', async ({ app }) => {
 test('dragging the sheet down closes it', async ({ app }) => {
   await openViewer(app, 'abc10lb');
   await app.tapControl('Pin');
-  await waitUntilStill(app);
+  await waitUntilSettled(app);
   const from = await app.getCenter(getSheetHeading(app));
   await app.dragFingers([{ from, to: { x: from.x, y: from.y + 220 } }]);
   await expect(getSheetHeading(app)).toBeHidden();
@@ -140,7 +140,7 @@ test.describe('on a small phone', () => {
   test('text that overflows the sheet scrolls', async ({ app, page }) => {
     await openViewer(app, 'abc10lb');
     await app.tapControl('Gauge');
-    await waitUntilStill(app);
+    await waitUntilSettled(app);
     const from = await app.getCenter(page.getByText(/^Shows the pressure/));
     await app.dragFingers([{ from, to: { x: from.x, y: from.y - 120 } }]);
     await expect(page.getByText(/The needle is in the green/)).toBeInViewport({ ratio: 0.99 });
@@ -152,7 +152,7 @@ test.describe('on a small phone', () => {
       await app.tapControl('Pin');
       for (const { id } of components) {
         await expect(getSheetHeading(app)).toHaveText(getComponentName(app, modelId, id));
-        await waitUntilStill(app, 8);
+        await waitUntilSettled(app, 8);
         const [outline, workspace, sheet] = await Promise.all(
           [`outline-${id}`, 'viewer-workspace', 'part-sheet-header'].map((testId) => getBox(app, testId)),
         );

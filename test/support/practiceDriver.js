@@ -104,7 +104,3 @@ export async function sweepUntilResult() {
   await pressSqueeze();
   await waitForResult();
 }
-
-export function getStoredAttempts({ storage }) {
-  return JSON.parse(storage.getStoredValue('attempts'));
-}

@@ -52,3 +52,7 @@ export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }
+
+export function getHeading(name) {
+  return screen.getByRole('heading', { name });
+}

@@ -14,3 +14,11 @@ export function createStoredValues({ settings = {}, attempts = [] } = {}) {
     attempts: JSON.stringify(attempts),
   };
 }
+
+export function getStoredAttempts({ storage }) {
+  return JSON.parse(storage.getStoredValue('attempts'));
+}
+
+export function getStoredSettings(storage) {
+  return JSON.parse(storage.getStoredValue('settings'));
+}

@@ -1,4 +1,4 @@
-// Playwright helpers for the Viewer. `app` is the driver from createPreviewApp.js.
+// Drives the Viewer in the preview. `app` is the driver from createPreviewApp.js.
 import { expect } from '@playwright/test';
 import { getModel } from '../../src/modules/catalog/catalog';
 
@@ -12,7 +12,7 @@ export async function openViewer(app, modelId, settings = { hasSeenViewerHint: t
     .getByTestId('model-canvas')
     .locator('img')
     .evaluateAll((images) => Promise.all(images.map((image) => image.decode())));
-  await waitUntilStill(app);
+  await waitUntilSettled(app);
 }
 
 export function getComponentName(app, modelId, componentId) {
@@ -24,12 +24,12 @@ export function getHotspotCenter(app, componentId) {
 }
 
 /** Resolves once no inline style in the workspace has changed for `frameCount` animation frames. */
-export function waitUntilStill({ page }, frameCount = 20) {
+export function waitUntilSettled({ page }, frameCount = 20) {
   return page.getByTestId('viewer-workspace').evaluate(async (workspace, requiredFrameCount) => {
-    let stillFrameCount = 0;
-    const observer = new MutationObserver(() => (stillFrameCount = 0));
+    let unchangedFrameCount = 0;
+    const observer = new MutationObserver(() => (unchangedFrameCount = 0));
     observer.observe(workspace, { subtree: true, attributeFilter: ['style'] });
-    while (stillFrameCount++ < requiredFrameCount) {
+    while (unchangedFrameCount++ < requiredFrameCount) {
       await new Promise(requestAnimationFrame);
     }
     observer.disconnect();

@@ -1,5 +1,7 @@
+export const PRACTICE_MODES = ['guided', 'free', 'assessment'];
+
 /** A category is a practice mode, or 'exercise'. Scores are comparable only within one category. */
-const ATTEMPT_CATEGORIES = ['guided', 'free', 'assessment', 'exercise'];
+const ATTEMPT_CATEGORIES = [...PRACTICE_MODES, 'exercise'];
 
 /** Returns an entry of ATTEMPT_CATEGORIES, or null for a type or mode that this release does not know. */
 export function getAttemptCategory({ type, mode }) {

@@ -21,6 +21,8 @@ const OUTCOME_BY_END_REASON = {
   learnerLeft: 'notExtinguished',
 };
 
+export const END_REASONS = Object.keys(OUTCOME_BY_END_REASON);
+
 /** Returns the state before the first tick. `compatibility` is the record of `agent` on the scenario's class. */
 export function createRunState({ scenario, model, agent, compatibility, mode }) {
   return {

@@ -1,19 +1,14 @@
 import { useState } from 'react';
 import { createExerciseAttempt } from '../../modules/exercise/createExerciseAttempt';
 import { selectExerciseItems } from '../../modules/exercise/selection';
+import { useAttemptStart } from '../../modules/history/useAttemptStart';
 import { useHistory } from '../../modules/history/useHistory';
-import { useServices } from '../../services/ServicesContext';
 
 /** Drives one exercise. The attempt is saved with the last answer, so leaving after that loses nothing. */
 export function useExercise() {
-  const { system, timer } = useServices();
   const { attempts, saveAttempt } = useHistory();
-  const [{ attemptId, startedAt, startTimeMs, items }] = useState(() => ({
-    attemptId: system.createId(),
-    startedAt: system.getCurrentDate().toISOString(),
-    startTimeMs: timer.getMonotonicTimeMs(),
-    items: selectExerciseItems(attempts),
-  }));
+  const { id: attemptId, startedAt, getElapsedSec } = useAttemptStart();
+  const [items] = useState(() => selectExerciseItems(attempts));
   const [itemIndex, setItemIndex] = useState(0);
   const [agentIdByQuestionId, setAgentIdByQuestionId] = useState({});
 
@@ -24,7 +19,7 @@ export function useExercise() {
     const updatedAnswers = { ...agentIdByQuestionId, [item.question.id]: agentId };
     setAgentIdByQuestionId(updatedAnswers);
     if (isLastItem) {
-      const durationSec = Math.round((timer.getMonotonicTimeMs() - startTimeMs) / 1000);
+      const durationSec = getElapsedSec();
       saveAttempt(
         createExerciseAttempt({ id: attemptId, startedAt, durationSec, agentIdByQuestionId: updatedAnswers }),
       );

@@ -7,7 +7,7 @@ import { spacing } from '../../components/theme';
 import { getFireClassesByRating } from '../../modules/catalog/catalog';
 import { useLocalization } from '../../modules/localization/useLocalization';
 
-/** A link to an agent. `children` take the place of the symbols of its classes. */
+/** A link to an agent. `children` replace the symbols of its classes. */
 export function AgentRow({ agent, children }) {
   const { localize } = useLocalization();
   const navigation = useNavigation();

@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ClassSymbol } from '../../components/ClassSymbol';
 import { ListCard } from '../../components/ListCard';
 import { RatingMark } from '../../components/RatingMark';
 import { colors, radii, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { agents, fireClasses, getAgent, getCompatibility, getRating } from '../../modules/catalog/catalog';
 import { useLocalization } from '../../modules/localization/useLocalization';
 import { tableCellStyle, TableRow } from './TableRow';
 
-// Below this width the table takes the screen margins and short names, so that each row stays on one line.
-const MIN_REGULAR_SCREEN_WIDTH = 375;
 const MIN_LABEL_WIDTH = 72;
 
 function CompatibilityCell({ compatibility, isSelected, onPress }) {
@@ -37,7 +35,8 @@ function CompatibilityCell({ compatibility, isSelected, onPress }) {
 /** The table of agents by fire classes. `selection` and the argument of `onSelect` are compatibility records. */
 export function CompatibilityTable({ selection, onSelect }) {
   const { t, localize } = useLocalization();
-  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH;
+  // A narrow table takes the screen margins and short names, so that each row stays on one line.
+  const isNarrow = useIsNarrowScreen();
   return (
     <ListCard style={isNarrow && styles.narrowTable} role="radiogroup" aria-label={t('learn.compare.heading')}>
       <TableRow minLabelWidth={MIN_LABEL_WIDTH}>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useAttemptStart } from '../../modules/history/useAttemptStart';
 import { useHistory } from '../../modules/history/useHistory';
 import { createPracticeAttempt } from '../../modules/scoring/createPracticeAttempt';
 import { getRunFactors, TICKS_PER_SECOND } from '../../modules/simulation/simulation';
-import { useServices } from '../../services/ServicesContext';
 import { ENDING_DURATION_MS } from './scene/PracticeScene';
 
 function describeRun({ model, runState }) {
@@ -17,13 +17,8 @@ function describeRun({ model, runState }) {
  */
 export function useAttemptCompletion({ mode, scenario, environment, isAimAssisted, isScenarioRandom }) {
   const navigation = useNavigation();
-  const { system, timer } = useServices();
   const { saveAttempt } = useHistory();
-  const [{ id, startedAt, startTimeMs }] = useState(() => ({
-    id: system.createId(),
-    startedAt: system.getCurrentDate().toISOString(),
-    startTimeMs: timer.getMonotonicTimeMs(),
-  }));
+  const { id, startedAt, getElapsedSec } = useAttemptStart();
   const [resultDelayMs, setResultDelayMs] = useState(null);
 
   useEffect(() => {
@@ -34,9 +29,7 @@ export function useAttemptCompletion({ mode, scenario, environment, isAimAssiste
   }, [navigation, id, resultDelayMs]);
 
   function completeAttempt(decisions, runResult) {
-    const durationSec = runResult
-      ? runResult.runState.elapsedTickCount / TICKS_PER_SECOND
-      : Math.round((timer.getMonotonicTimeMs() - startTimeMs) / 1000);
+    const durationSec = runResult ? runResult.runState.elapsedTickCount / TICKS_PER_SECOND : getElapsedSec();
     const run = runResult && describeRun(runResult);
     const setup = { mode, scenario, environment, isAimAssisted, isScenarioRandom };
     saveAttempt(

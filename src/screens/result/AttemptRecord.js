@@ -3,10 +3,10 @@ import { ListCard } from '../../components/ListCard';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { findModel, findScenario } from '../../modules/catalog/catalog';
+import { PRACTICE_MODES } from '../../modules/history/attemptFilters';
 import { useLocalization } from '../../modules/localization/useLocalization';
 import { formatSeconds } from './formatSeconds';
 
-const MODES = ['guided', 'free', 'assessment'];
 const ENVIRONMENTS = ['screen', 'spatial'];
 
 function describeModel(modelId, { t, localize }) {
@@ -29,7 +29,7 @@ function describePractice(attempt, localization) {
   const { t, localize } = localization;
   const scenario = findScenario(attempt.scenarioId);
   return {
-    mode: MODES.includes(attempt.mode) ? t(`common.modes.${attempt.mode}`) : undefined,
+    mode: PRACTICE_MODES.includes(attempt.mode) ? t(`common.modes.${attempt.mode}`) : undefined,
     scenario: scenario && localize(scenario.title),
     fire: scenario && t(`result.record.fireSizes.${scenario.size}`, { classCode: scenario.classCode }),
     selection: describeFlag(attempt.isScenarioRandom, {

@@ -10,7 +10,7 @@ import { formatSeconds } from './formatSeconds';
 /** The tallest column takes this share of the plot, which leaves room for the label of the marker. */
 const PEAK_HEIGHT_PERCENT = 74;
 
-/** A vertical line before the column at `columnIndex`, labelled on the side that has more room. */
+/** A vertical line before the column at `columnIndex`, labeled on the side that has more room. */
 function SqueezeMarker({ columnIndex }) {
   const { t } = useLocalization();
   const leftPercent = (100 * columnIndex) / INTENSITY_COLUMN_COUNT;

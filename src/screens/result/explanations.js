@@ -1,11 +1,11 @@
 import { isWithdrawal } from '../../modules/scoring/attemptStatus';
 import { getDecisionPoints, getUnmetPassRequirements } from '../../modules/scoring/scoring';
+import { END_REASONS } from '../../modules/simulation/simulation';
 import { calculateSum } from '../../utils/numbers';
 
 // These functions return ids of strings. Any field of a stored attempt may be absent or hold an unknown id, and
 // `scenario` is undefined where the catalog lacks it.
 
-const END_REASONS = ['extinguished', 'dangerousAgent', 'fireGrew', 'chargeEmpty', 'timeLimit', 'learnerLeft'];
 const SAFE_RUN_OUTCOMES = ['extinguished', 'notExtinguished', 'escalated'];
 
 function findResponseExplanationId(attempt, scenario) {

@@ -1,8 +1,8 @@
-import { getComponentName, openViewer, waitUntilStill } from '../../support/viewerStage';
+import { getComponentName, openViewer, waitUntilSettled } from '../../support/viewerStage';
 
 async function tapAndWait(app, name, role) {
   await app.tapControl(name, role);
-  await waitUntilStill(app);
+  await waitUntilSettled(app);
 }
 
 async function openProcedure(app, modelId) {

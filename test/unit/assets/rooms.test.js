@@ -5,14 +5,10 @@ import { backdropGeometry, backdrops, burningObjects, exitPictures, spreadPoints
 import { fireStills } from '../../../assets/stills';
 import { fireClasses } from '../../../src/modules/catalog/catalog';
 import { BASE_ZONE } from '../../../src/modules/simulation/aimZones';
+import { getAssetPath } from '../../support/assetFiles';
 
 const CLASS_CODES = fireClasses.map((fireClass) => fireClass.code);
 const MAX_ART_BYTE_COUNT = 16_000_000;
-
-/** Jest turns an image into `{ testUri }`, which ends with the file's path in the project. */
-function getFilePath(source) {
-  return source.testUri.slice(source.testUri.lastIndexOf('assets/'));
-}
 
 function listPictures(groupName) {
   return readdirSync(path.join('assets', groupName))
@@ -21,16 +17,16 @@ function listPictures(groupName) {
 }
 
 function readMetadata(source) {
-  return sharp(getFilePath(source)).metadata();
+  return sharp(getAssetPath(source)).metadata();
 }
 
 function readAlphaChannel(source) {
-  return sharp(getFilePath(source)).extractChannel('alpha').raw().toBuffer();
+  return sharp(getAssetPath(source)).extractChannel('alpha').raw().toBuffer();
 }
 
 /** Returns red minus blue of the picture reduced to one pixel, from -255 to 255. */
 async function measureWarmth(source) {
-  const [red, , blue] = await sharp(getFilePath(source)).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
+  const [red, , blue] = await sharp(getAssetPath(source)).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
   return red - blue;
 }
 
@@ -48,7 +44,7 @@ test('the indexes refer to each picture file exactly once', () => {
     ...Object.values(exitPictures),
     ...Object.values(fireStills),
   ];
-  expect(sources.map(getFilePath).sort()).toEqual(['rooms', 'stills'].flatMap(listPictures).sort());
+  expect(sources.map(getAssetPath).sort()).toEqual(['rooms', 'stills'].flatMap(listPictures).sort());
 });
 
 test('rooms, stills and effects together take at most 16 MB', () => {

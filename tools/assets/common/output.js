@@ -1,8 +1,17 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
 
 export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
+
+export async function readJson(filePath) {
+  return JSON.parse(await readFile(filePath, 'utf8'));
+}
+
+/** Converts a camelCase `identifier` for use in a file name. */
+export function toSnakeCase(identifier) {
+  return identifier.replaceAll(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
 
 /** Returns the absolute path of `relativePath` under assets/, and creates its directory. */
 export async function prepareAssetPath(relativePath) {

@@ -107,10 +107,10 @@ function createFuelSampler(phase, style) {
         );
 }
 
-/** Marches one view ray from front to back, and returns the `emission` and the `burntGas` along it. */
+/** Marches one view ray from front to back, and returns the `emission` and the `burnedGas` along it. */
 function integrateRay(sampleFuel, x, y) {
   let emission = 0;
-  let burntGas = 0;
+  let burnedGas = 0;
   let transmittance = 1;
   for (let sampleIndex = 0; sampleIndex < DEPTH_SAMPLE_COUNT; sampleIndex++) {
     const z = lerp(-HALF_DEPTH, HALF_DEPTH, sampleIndex / DEPTH_SAMPLE_COUNT);
@@ -120,12 +120,12 @@ function integrateRay(sampleFuel, x, y) {
       emission += transmittance * density * (0.2 + 2.6 * Math.exp(-fuel * 12) + fuel * 0.8);
       transmittance *= 1 - density * 2.2;
     } else if (fuel > -0.16) {
-      burntGas += (transmittance ** 4 * smoothstep(fuel, -0.16, -0.04)) / DEPTH_SAMPLE_COUNT;
+      burnedGas += (transmittance ** 4 * smoothstep(fuel, -0.16, -0.04)) / DEPTH_SAMPLE_COUNT;
     } else if (fuel < -0.6) {
       sampleIndex += 3;
     }
   }
-  return { emission: emission * lerp(4.5, 3.3, smoothstep(y, 0.1, 1.1)), burntGas };
+  return { emission: emission * lerp(4.5, 3.3, smoothstep(y, 0.1, 1.1)), burnedGas };
 }
 
 /** Returns 0 at the near rim of the fuel and 1 just above it, along a ragged line. */
@@ -137,7 +137,7 @@ function getBaseFade(x, y, phase) {
 export function drawFlame(frame, phase, style) {
   const sampleFuel = createFuelSampler(phase, style);
   frame.drawShader((x, y) => {
-    const { emission, burntGas } = integrateRay(sampleFuel, x, y);
+    const { emission, burnedGas } = integrateRay(sampleFuel, x, y);
     const baseFade = getBaseFade(x, y, phase);
     const [red, green, blue, rampOpacity] = sampleRamp(
       style.ramp,
@@ -145,7 +145,7 @@ export function drawFlame(frame, phase, style) {
     );
     const flameOpacity = rampOpacity * smoothstep(baseFade, 0, 0.55);
     const sootOpacity =
-      style.soot * smoothstep(burntGas, 0, 0.22) * smoothstep(y, 0.25, 0.8) * fadeOut(y, 1, 1.45) * 0.85;
+      style.soot * smoothstep(burnedGas, 0, 0.22) * smoothstep(y, 0.25, 0.8) * fadeOut(y, 1, 1.45) * 0.85;
     const opacity = flameOpacity + sootOpacity * (1 - flameOpacity);
     return [...mixColors(SOOT_COLOR, [red, green, blue], flameOpacity / Math.max(opacity, 1e-6)), opacity];
   });

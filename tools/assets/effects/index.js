@@ -1,6 +1,6 @@
 // Usage: npm run render:assets -- effects [namePrefix ...]. With no namePrefix, every sheet is rendered.
 import sharp from 'sharp';
-import { prepareAssetPath, writeAssetIndex } from '../common/output.js';
+import { prepareAssetPath, toSnakeCase, writeAssetIndex } from '../common/output.js';
 import { Frame } from './Frame.js';
 import { SHEET_DEFINITIONS } from './sheetDefinitions.js';
 
@@ -9,7 +9,7 @@ const ANIMATION_WEBP_OPTIONS = { quality: 76, alphaQuality: 75, smartSubsample: 
 const STILL_WEBP_OPTIONS = { quality: 85, alphaQuality: 100, smartSubsample: true };
 
 function getFileName(sheetName) {
-  return `${sheetName.replaceAll(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}.webp`;
+  return `${toSnakeCase(sheetName)}.webp`;
 }
 
 async function writeSheet(sheetName, { layout, drawFrame }) {

@@ -137,10 +137,10 @@ export function drawArc(frame, start, end, { seed, radius, opacity }) {
   const [bendX, bendY] = jitters[0];
   const points = jitters.map(([jitterX, jitterY], index) => {
     const ratio = index / segmentCount;
-    const freedom = Math.sin(ratio * Math.PI) ** 0.6 * length;
+    const amplitude = Math.sin(ratio * Math.PI) ** 0.6 * length;
     return {
-      x: lerp(start.x, end.x, ratio) + (jitterX * 0.055 + bendX * 0.16) * freedom,
-      y: lerp(start.y, end.y, ratio) + (jitterY * 0.055 + bendY * 0.16) * freedom,
+      x: lerp(start.x, end.x, ratio) + (jitterX * 0.055 + bendX * 0.16) * amplitude,
+      y: lerp(start.y, end.y, ratio) + (jitterY * 0.055 + bendY * 0.16) * amplitude,
     };
   });
   const brushes = [

@@ -1,16 +1,11 @@
 // Assembles the two files that the app imports: the image index, and the `components` of models.json.
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { PROJECT_DIRECTORY, writeAssetIndex, writeFormattedFile } from '../common/output.js';
+import { PROJECT_DIRECTORY, readJson, writeAssetIndex, writeFormattedFile } from '../common/output.js';
 import { readManifest } from './manifest.js';
 import { CANVAS_SIZE } from './turntableView.js';
 
 const MODELS_PATH = path.join(PROJECT_DIRECTORY, 'src/modules/catalog/data/models.json');
 const COMPONENT_TEXTS_PATH = path.join(import.meta.dirname, 'componentTexts.json');
-
-async function readJson(filePath) {
-  return JSON.parse(await readFile(filePath, 'utf8'));
-}
 
 export function readModels() {
   return readJson(MODELS_PATH);

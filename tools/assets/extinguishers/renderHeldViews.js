@@ -67,12 +67,12 @@ export async function renderHeldValve(studio, model) {
     yawDegrees: 52,
     elevationDegrees: 4,
   };
-  const renderParts = async (partIds, fileName) => {
+  const renderValveParts = async (partIds, fileName) => {
     await studio.loadSubject({ model, partIds, hasTamperSeal: false });
     return writeImage(sharp(await renderSupersampled(studio, view)), fileName);
   };
   return {
-    body: await renderParts(['valve', 'lever', 'handle', 'gauge'], 'held_valve_body.webp'),
-    pin: await renderParts(['pin'], 'held_valve_pin.webp'),
+    body: await renderValveParts(['valve', 'lever', 'handle', 'gauge'], 'held_valve_body.webp'),
+    pin: await renderValveParts(['pin'], 'held_valve_pin.webp'),
   };
 }

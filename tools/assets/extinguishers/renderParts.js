@@ -1,5 +1,6 @@
 // Everything that is derived per component: hotspots, exploded layers, offsets and selection outlines.
 import sharp from 'sharp';
+import { toSnakeCase } from '../common/output.js';
 import { getExplodeDisplacements, LAYER_ORDER } from './explodedLayout.js';
 import { createSvg, cropImage, findAlphaBounds, roundFraction, writeImage, writeTrimmedImage } from './images.js';
 import { DESIGN_BY_MODEL_ID } from './scene/designs.js';
@@ -20,10 +21,6 @@ const OUTLINE_FILTER = `<filter id="outline" filterUnits="userSpaceOnUse" x="0" 
   <feFlood flood-color="#ff8a4a"/>
   <feComposite in2="coverage" operator="in"/>
 </filter>`;
-
-function toSnakeCase(identifier) {
-  return identifier.replaceAll(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
 
 function expandRect({ x, y, width, height }, margin) {
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };

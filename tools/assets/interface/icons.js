@@ -1,14 +1,14 @@
 import { copyFile, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { prepareAssetPath, PROJECT_DIRECTORY } from '../common/output.js';
+import { prepareAssetPath, PROJECT_DIRECTORY, readJson } from '../common/output.js';
 
 const PHOSPHOR_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules/@phosphor-icons/core');
 const ICON_SIZE_PX = 128;
 
 /** Rasterizes each Phosphor icon in iconNames.json in white, and returns the file paths by icon name. */
 export async function renderIcons() {
-  const iconNames = JSON.parse(await readFile(new URL('iconNames.json', import.meta.url), 'utf8'));
+  const iconNames = await readJson(new URL('iconNames.json', import.meta.url));
   const pathByIconName = {};
   for (const iconName of iconNames) {
     const weight = iconName.match(/-(fill|bold)$/)?.[1] ?? 'regular';

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { prepareAssetPath, PROJECT_DIRECTORY, writeFormattedFile } from '../common/output.js';
+import { prepareAssetPath, PROJECT_DIRECTORY, readJson, writeFormattedFile } from '../common/output.js';
 
 const ARTWORK_SOURCES = [
   { name: 'Barlow', licenseId: 'OFL-1.1', licensePath: '@expo-google-fonts/barlow/LICENSE_FONT' },
@@ -45,8 +45,8 @@ function findPackageDirectory(packageName, parentDirectory) {
   return searchPaths.map((searchPath) => path.join(searchPath, packageName)).find((directory) => existsSync(directory));
 }
 
-async function readManifest(directory) {
-  return JSON.parse(await readFile(path.join(directory, 'package.json'), 'utf8'));
+function readManifest(directory) {
+  return readJson(path.join(directory, 'package.json'));
 }
 
 /** Joins hard-wrapped lines, so that the text wraps to the screen. */

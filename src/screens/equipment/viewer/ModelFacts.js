@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { ClassSymbolRow } from '../../../components/ClassSymbolRow';
 import { Text } from '../../../components/Text';
 import { colors, contentColumn, spacing } from '../../../components/theme';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { getFireClassesByRating } from '../../../modules/catalog/catalog';
 import { useLocalization } from '../../../modules/localization/useLocalization';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 // The Viewer does not scroll, so larger text here would take its room from the model.
 const MAX_FONT_SCALE = 1.3;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { colors, contentColumn, spacing } from '../../../components/theme';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 
 /** The bottom bar. The sheet rises from behind it, so it takes the sheet's color while `isSheetOpen`. */
 export function ViewerActions({ isExploded, isSheetOpen, onToggleExploded, onOpenProcedure }) {

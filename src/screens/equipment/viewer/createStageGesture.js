@@ -9,7 +9,7 @@ export const DRAG_POINTS_PER_FRAME = 8;
 
 const TURN_DECELERATION = 0.996;
 const DOUBLE_TAP_ZOOM = 2.5;
-const DOUBLE_TAP_INTERVAL_MS = 240;
+const DOUBLE_TAP_MAX_DELAY_MS = 240;
 const MAX_TAP_DISTANCE = 12;
 // Below this zoom the model does not look enlarged, so a drag still turns it.
 const MIN_PAN_ZOOM = 1.2;
@@ -68,7 +68,7 @@ function createPinch({ camera, framing, pinchCenter }) {
 function createDoubleTap({ camera, framing }) {
   return Gesture.Tap()
     .numberOfTaps(2)
-    .maxDelay(DOUBLE_TAP_INTERVAL_MS)
+    .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
     .maxDistance(2 * MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
       const target = isZoomedIn(camera)

@@ -7,7 +7,7 @@ import { FireClassGallery } from './FireClassGallery';
 import { LabelReader } from './LabelReader';
 import { RegionalTable } from './RegionalTable';
 import { StandingPosition } from './StandingPosition';
-import { AgentLinks, Checklist, LessonCallout, PassSteps, Steps, TopicCards } from './textSections';
+import { AgentLinks, Checklist, LessonCallout, PassProcedure, Steps, TopicCards } from './textSections';
 
 const COMPONENT_BY_SECTION_TYPE = {
   agentCoverage: AgentCoverage,
@@ -19,7 +19,7 @@ const COMPONENT_BY_SECTION_TYPE = {
   exitComparison: ExitComparison,
   fireClassGallery: FireClassGallery,
   labelReader: LabelReader,
-  passSteps: PassSteps,
+  passSteps: PassProcedure,
   regionalTable: RegionalTable,
   standingPosition: StandingPosition,
   steps: Steps,

@@ -23,7 +23,7 @@ export function Steps({ section }) {
   return <NumberedList steps={steps} />;
 }
 
-export function PassSteps() {
+export function PassProcedure() {
   return <ProcedureSteps />;
 }
 

@@ -14,7 +14,7 @@ import { CueList } from './CueList';
 import { StepPanel } from './StepPanel';
 
 /** Shows what a real label shows: the agent and its class symbols. */
-function ModelCard({ model, classCode, onPress }) {
+function ModelOption({ model, classCode, onPress }) {
   const { t, localize } = useLocalization();
   const agent = getAgent(model.agentId);
   const { warning } = getCompatibility(agent.id, classCode);
@@ -78,7 +78,7 @@ export function ExtinguisherStep({ scenario, isGuided, onChooseModel }) {
   const actions = (
     <View style={styles.row}>
       {scenario.offeredModels.map(getModel).map((model) => (
-        <ModelCard key={model.id} model={model} classCode={scenario.classCode} onPress={() => selectModel(model)} />
+        <ModelOption key={model.id} model={model} classCode={scenario.classCode} onPress={() => selectModel(model)} />
       ))}
     </View>
   );

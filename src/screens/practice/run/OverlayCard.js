@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Heading } from '../../../components/Heading';
 import { colors, radii, spacing } from '../../../components/theme';
 
-/** A card under the status rows while the clock is still. `children` scroll, and `actions` stay in view. */
+/** A card under the status rows while the clock is stopped. `children` scroll, and `actions` stay in view. */
 export function OverlayCard({ title, actions, children }) {
   return (
     <View style={styles.area}>

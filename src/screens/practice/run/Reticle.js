@@ -4,7 +4,7 @@ import { colors, radii } from '../../../components/theme';
 import { getAimZone } from '../../../modules/simulation/aimZones';
 import { toScreenPoint } from '../scene/sceneLayout';
 
-const SIZE = 68;
+const RETICLE_SIZE = 68;
 const RING_SIZE = 50;
 const MARK_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
 
@@ -35,7 +35,14 @@ export function Reticle({ run, isZoneShown }) {
 const centered = { position: 'absolute', alignItems: 'center', justifyContent: 'center' };
 
 const styles = StyleSheet.create({
-  reticle: { ...centered, left: -SIZE / 2, top: -SIZE / 2, width: SIZE, height: SIZE, pointerEvents: 'none' },
+  reticle: {
+    ...centered,
+    left: -RETICLE_SIZE / 2,
+    top: -RETICLE_SIZE / 2,
+    width: RETICLE_SIZE,
+    height: RETICLE_SIZE,
+    pointerEvents: 'none',
+  },
   ringOutline: {
     ...centered,
     width: RING_SIZE + 4,

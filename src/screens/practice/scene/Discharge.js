@@ -7,11 +7,20 @@ import { useSceneValue } from './useSceneState';
 const SCREEN_ORIGIN = { x: 0, y: 0 };
 
 /** The agent between the outlet and the target, and the cloud or splash where it lands. */
-export function Discharge({ art, sprayLength, outletPose, target, fireWidth, sceneState, chargeRatio, isCalm }) {
+export function Discharge({
+  art,
+  sprayLength,
+  outletPose,
+  target,
+  fireWidth,
+  sceneState,
+  chargeRatio,
+  isMotionReduced,
+}) {
   const spraySec = useSceneValue(sceneState, 'spraySec');
   const sprayLevel = useSceneValue(sceneState, 'sprayLevel');
   const impactLevel = useSceneValue(sceneState, 'impactLevel');
-  const pressure = useDerivedValue(() => getSprayPressure(chargeRatio.get(), spraySec.get(), isCalm));
+  const pressure = useDerivedValue(() => getSprayPressure(chargeRatio.get(), spraySec.get(), isMotionReduced));
 
   const sprayStyle = useAnimatedStyle(() => {
     const { tip, sprayAngle, distance } = outletPose.get();

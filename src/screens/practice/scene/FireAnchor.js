@@ -4,7 +4,7 @@ import { getShake } from './sceneMotion';
 import { CONSEQUENCE_DELAY_SEC } from './sceneState';
 import { SEPARATE_LAYER } from './separateLayer';
 
-/** The jolt is a push toward the viewer, which cannot uncover the edge of the backdrop. */
+/** The shake scales the scene up, which cannot uncover the edge of the backdrop. */
 const SHAKE_SCALE = 0.035;
 
 /** Moves and scales `children`, which are laid out around `layoutFrame`, onto the shared value `fireFrame`. */

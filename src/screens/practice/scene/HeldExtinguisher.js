@@ -6,7 +6,7 @@ import { getOutletLayout, getOutletPose } from './outletPose';
 import { toScreenPoint } from './sceneLayout';
 
 /** What the learner holds and what leaves it. It is fixed to the screen, not to the fire. */
-export function HeldExtinguisher({ art, viewport, layoutFrame, fireFrame, runValues, sceneState, isCalm }) {
+export function HeldExtinguisher({ art, viewport, layoutFrame, fireFrame, runValues, sceneState, isMotionReduced }) {
   const { aimPoint, chargeRatio } = runValues;
   const outletLayout = getOutletLayout(viewport, art.spray.isPoured);
   const target = useDerivedValue(() => {
@@ -26,7 +26,7 @@ export function HeldExtinguisher({ art, viewport, layoutFrame, fireFrame, runVal
         fireWidth={layoutFrame.width}
         sceneState={sceneState}
         chargeRatio={chargeRatio}
-        isCalm={isCalm}
+        isMotionReduced={isMotionReduced}
       />
       <HeldOutlet
         picture={art.outlet}

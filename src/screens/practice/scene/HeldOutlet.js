@@ -6,7 +6,7 @@ import { SEPARATE_LAYER } from './separateLayer';
 /** The picture runs this many points past the bottom of the viewport, so that its cut edge stays hidden as it turns. */
 const OVERHANG = 90;
 
-/** The nozzle, horn or wand. `launchAngle` turns it from the target to where an arcing spray sets off. */
+/** The nozzle, horn or wand. `launchAngle` turns it from the target to the launch direction of an arcing spray. */
 export function HeldOutlet({ picture, launchAngle, reach, outletPose }) {
   const height = (reach + OVERHANG) / (1 - picture.tip.y);
   const width = (height * picture.width) / picture.height;

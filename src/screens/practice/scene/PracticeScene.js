@@ -35,13 +35,13 @@ export const PracticeScene = memo(function PracticeScene({
 }) {
   const { classCode, startIntensity } = scenario;
   const { fire: fireArt, extinguisher: extinguisherArt } = images;
-  const isCalm = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   const hasSpread = scenario.size === 'developing' || Boolean(consequence);
   const isAgentRated = Boolean(model) && getRating(getCompatibility(model.agentId, classCode)) === 'rated';
   const isAgentReacting = consequence === 'dangerousAgent' && Boolean(extinguisherArt);
 
-  const sceneState = useSceneState({ startIntensity, runValues, consequence, hasSpread, isCalm, isAnimating });
-  const firelight = useDerivedValue(() => getFirelight(sceneState.get(), isCalm));
+  const sceneState = useSceneState({ startIntensity, runValues, consequence, hasSpread, isMotionReduced, isAnimating });
+  const firelight = useDerivedValue(() => getFirelight(sceneState.get(), isMotionReduced));
   const layoutFrame = getScreenFireFrame(viewport);
   const placement = { layoutFrame, sceneState };
 
@@ -49,7 +49,7 @@ export const PracticeScene = memo(function PracticeScene({
     <View aria-hidden style={styles.scene}>
       {fireArt && (
         <>
-          <FireAnchor fireFrame={fireFrame} isShaking={isAgentReacting && !isCalm} {...placement}>
+          <FireAnchor fireFrame={fireFrame} isShaking={isAgentReacting && !isMotionReduced} {...placement}>
             {environment === 'spatial' ? (
               <BurningObject picture={fireArt.burningObject} layoutFrame={layoutFrame} />
             ) : (
@@ -58,7 +58,9 @@ export const PracticeScene = memo(function PracticeScene({
                 <RoomSmoke sheet={fireArt.roomSmoke} viewport={viewport} sceneState={sceneState} />
               </>
             )}
-            {isAgentReacting && !isCalm && <ConsequenceFlash sheet={extinguisherArt.consequenceGlow} {...placement} />}
+            {isAgentReacting && !isMotionReduced && (
+              <ConsequenceFlash sheet={extinguisherArt.consequenceGlow} {...placement} />
+            )}
             {hasSpread && <SpreadFires art={fireArt} classCode={classCode} {...placement} />}
             <Fire
               art={fireArt}
@@ -77,7 +79,7 @@ export const PracticeScene = memo(function PracticeScene({
               viewport={viewport}
               fireFrame={fireFrame}
               runValues={runValues}
-              isCalm={isCalm}
+              isMotionReduced={isMotionReduced}
               {...placement}
             />
           )}

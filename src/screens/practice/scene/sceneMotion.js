@@ -39,22 +39,22 @@ export function getFlameSize({ intensity, burnLevel }) {
 }
 
 /** Returns how strongly the fire lights its surroundings, from 0 to 1. */
-export function getFirelight({ fireSec, intensity, burnLevel }, isCalm) {
+export function getFirelight({ fireSec, intensity, burnLevel }, isMotionReduced) {
   'worklet';
   const flicker =
     0.6 * getWave(fireSec, FREQUENCIES_HZ.slowFlicker) + 0.4 * getWave(fireSec, FREQUENCIES_HZ.fastFlicker);
-  return mapRange(intensity, [0, 35, 80], [0.25, 0.78, 0.9]) * burnLevel * (isCalm ? 1 : 1 + 0.11 * flicker);
+  return mapRange(intensity, [0, 35, 80], [0.25, 0.78, 0.9]) * burnLevel * (isMotionReduced ? 1 : 1 + 0.11 * flicker);
 }
 
-/** Returns the strength of the discharge, from 0 to 1. It sputters as the charge ends; if `isCalm`, it only weakens. */
-export function getSprayPressure(chargeRatio, spraySec, isCalm) {
+/** Returns the strength of the discharge, from 0 to 1. It sputters as the charge ends; if `isMotionReduced`, it only weakens. */
+export function getSprayPressure(chargeRatio, spraySec, isMotionReduced) {
   'worklet';
   const depletion = mapRange(chargeRatio, [0, SPUTTER_CHARGE_RATIO], [1, 0]);
-  const gap = isCalm ? 0.5 : 0.5 + 0.5 * getWave(spraySec, FREQUENCIES_HZ.sputter);
+  const gap = isMotionReduced ? 0.5 : 0.5 + 0.5 * getWave(spraySec, FREQUENCIES_HZ.sputter);
   return 1 - Math.sqrt(depletion) * (0.15 + 0.8 * gap);
 }
 
-/** Returns the jolt of a consequence `timeSec` after it starts, from -1 to 1. */
+/** Returns the shake of a consequence `timeSec` after it starts, from -1 to 1. */
 export function getShake(timeSec) {
   'worklet';
   return getWave(timeSec, FREQUENCIES_HZ.shake) * mapRange(timeSec, [0, 0.05, SHAKE_DURATION_SEC], [0, 1, 0]);

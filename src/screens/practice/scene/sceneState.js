@@ -9,7 +9,7 @@ export const ENDING_DURATION_MS = 2400;
 
 const STEP_SEC = 1 / STEPS_PER_SECOND;
 const SMOOTHING_RATIO = 0.22;
-const CALM_SPEED_RATIO = 0.5;
+const REDUCED_MOTION_SPEED_RATIO = 0.5;
 /** Below this intensity, what is left of the fire gives off steam and pale smoke. */
 const STEAM_INTENSITY = 14;
 /** The agent is drawn arriving for this long after a dangerous discharge, though the run has ended. */
@@ -48,7 +48,7 @@ function approachValue(value, target) {
   return Math.abs(difference) < 0.01 ? target : value + difference * SMOOTHING_RATIO;
 }
 
-/** Returns the state one step later. `input` holds the run's values, `consequence` and `isCalm`. */
+/** Returns the state one step later. `input` holds the run's values, `consequence` and `isMotionReduced`. */
 export function advanceSceneState(state, input) {
   'worklet';
   const isBurning = input.intensity > 0;
@@ -58,7 +58,7 @@ export function advanceSceneState(state, input) {
   const isSpreading = state.spreadLevel > 0 || state.consequenceSec > SPREAD_DELAY_SEC;
   const isSuppressing = input.intensity < state.intensity && aimZone === 'base';
   return {
-    fireSec: state.fireSec + STEP_SEC * (input.isCalm ? CALM_SPEED_RATIO : 1),
+    fireSec: state.fireSec + STEP_SEC * (input.isMotionReduced ? REDUCED_MOTION_SPEED_RATIO : 1),
     spraySec: state.spraySec + (state.impactLevel > 0 ? STEP_SEC : 0),
     consequenceSec: input.consequence ? state.consequenceSec + STEP_SEC : 0,
     intensity: approachValue(state.intensity, input.intensity),

@@ -6,10 +6,10 @@ const STEP_MS = 1000 / STEPS_PER_SECOND;
 const MAX_CATCH_UP_MS = 4 * STEP_MS;
 
 /** Runs the scene's one clock on the UI thread, and returns the scene state as a shared value. */
-export function useSceneState({ startIntensity, runValues, consequence, hasSpread, isCalm, isAnimating }) {
+export function useSceneState({ startIntensity, runValues, consequence, hasSpread, isMotionReduced, isAnimating }) {
   const { intensity, aimPoint, isDischarging } = runValues;
   const sceneState = useSharedValue(createSceneState({ intensity: startIntensity, hasSpread }));
-  // Starting between two display frames keeps a step from landing now on one and now on the other.
+  // Starting between two display frames keeps rounding from moving a step between them.
   const pendingMs = useSharedValue(STEP_MS / 4);
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
@@ -22,7 +22,7 @@ export function useSceneState({ startIntensity, runValues, consequence, hasSprea
         aimPoint: aimPoint.get(),
         isDischarging: isDischarging.get(),
         consequence,
-        isCalm,
+        isMotionReduced,
       };
       sceneState.set(advanceSceneState(sceneState.get(), input));
     }

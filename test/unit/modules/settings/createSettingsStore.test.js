@@ -1,6 +1,7 @@
 import { createMemoryStorage } from '../../../../dev/createMemoryStorage';
 import { createSettingsStore } from '../../../../src/modules/settings/createSettingsStore';
 import { DEFAULT_SETTINGS } from '../../../../src/modules/settings/settingsSchema';
+import { getStoredSettings } from '../../../support/storedValues';
 
 const storedSettings = {
   ...DEFAULT_SETTINGS,
@@ -17,10 +18,6 @@ async function launchStore(storage) {
   const store = createSettingsStore(storage);
   await store.loadSettings();
   return store;
-}
-
-function getStoredSettings(storage) {
-  return JSON.parse(storage.getStoredValue('settings'));
 }
 
 test('a fresh install has the default settings', async () => {

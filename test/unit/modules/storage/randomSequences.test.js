@@ -52,7 +52,7 @@ function createSimulatedApp() {
     const id = `attempt-${model.createdIds.length}`;
     model.createdIds.push(id);
     model.sessionIds.add(id);
-    // A successful write also covers every earlier attempt of the session whose own write failed.
+    // A successful write also covers every earlier attempt since launch whose own write failed.
     const includedIds = [...model.sessionIds];
     if (await historyStore.saveAttempt(buildPracticeAttempt({ id }))) {
       includedIds

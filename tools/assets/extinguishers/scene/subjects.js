@@ -1,4 +1,4 @@
-// What the studio can photograph. A subject is a group whose children are parts (see part.js).
+// What the studio can render. A subject is a group whose children are parts (see part.js).
 import * as THREE from 'three';
 import { createCylinderPart, createLabelPart, createSiphonTubePart } from './cylinder.js';
 import { DESIGN_BY_MODEL_ID } from './designs.js';

@@ -2,7 +2,7 @@
 import { createRandom } from './random.js';
 import { repeatItem } from './shapes.js';
 
-const SIZE = 1024;
+const TEXTURE_SIZE = 1024;
 
 export function createSvg(width, height, children) {
   const markup = [children].flat(Infinity).join('');
@@ -27,27 +27,27 @@ function drawNoise(frequency, opacity, { octaveCount = 3, threshold = 0.3 } = {}
   return `<filter id="${id}" x="0" y="0" width="1" height="1">
     <feTurbulence type="fractalNoise" baseFrequency="${frequency}" numOctaves="${octaveCount}" stitchTiles="stitch"/>
     <feColorMatrix values="0 0 0 0 0  0 0 0 0 0  0 0 0 0 0  0 0 0 2.5 ${-2.5 * threshold}"/>
-  </filter><rect width="${SIZE}" height="${SIZE}" filter="url(#${id})" opacity="${opacity}"/>`;
+  </filter><rect width="${TEXTURE_SIZE}" height="${TEXTURE_SIZE}" filter="url(#${id})" opacity="${opacity}"/>`;
 }
 
 function createTexture(layers) {
-  return createSvg(SIZE, SIZE, [drawRectangle(0, 0, SIZE, SIZE, '#fff'), layers]);
+  return createSvg(TEXTURE_SIZE, TEXTURE_SIZE, [drawRectangle(0, 0, TEXTURE_SIZE, TEXTURE_SIZE, '#fff'), layers]);
 }
 
 /** Draws a grid of tiles. Each row is shifted by `rowShift` tile widths more than the row before it. */
 function drawTiles({ columnCount, rowCount, rowShift = 0, jointWidth, jointColor, minShade }) {
   const getRandom = createRandom(rowCount);
-  const width = SIZE / columnCount;
-  const height = SIZE / rowCount;
+  const width = TEXTURE_SIZE / columnCount;
+  const height = TEXTURE_SIZE / rowCount;
   const tiles = repeatItem(rowCount * columnCount, (index) => {
     const rowIndex = Math.floor(index / columnCount);
-    const x = (((index % columnCount) + rowIndex * rowShift) * width) % SIZE;
+    const x = (((index % columnCount) + rowIndex * rowShift) * width) % TEXTURE_SIZE;
     const fill = `hsl(0,0%,${getRandom(minShade, 100)}%)`;
-    return [x, x - SIZE].map((left) =>
+    return [x, x - TEXTURE_SIZE].map((left) =>
       drawRectangle(left, rowIndex * height, width - jointWidth, height - jointWidth, fill, jointWidth),
     );
   });
-  return [drawRectangle(0, 0, SIZE, SIZE, jointColor), tiles];
+  return [drawRectangle(0, 0, TEXTURE_SIZE, TEXTURE_SIZE, jointColor), tiles];
 }
 
 export const textures = {
@@ -61,7 +61,7 @@ export const textures = {
     drawNoise(0.011, 0.3, { octaveCount: 5, threshold: 0.6 }),
     drawNoise(0.07, 0.1),
     drawNoise(0.4, 0.14),
-    drawLine(`M0 ${SIZE}V0H${SIZE}`, '#555', 7),
+    drawLine(`M0 ${TEXTURE_SIZE}V0H${TEXTURE_SIZE}`, '#555', 7),
   ]),
   planks: createTexture([
     drawTiles({ columnCount: 2, rowCount: 14, rowShift: 0.37, jointWidth: 1.6, jointColor: '#444', minShade: 80 }),
@@ -87,7 +87,12 @@ export const textures = {
   ]),
   pegboard: createTexture([
     repeatItem(24 * 24, (index) =>
-      drawCircle(((index % 24) + 0.5) * (SIZE / 24), (Math.floor(index / 24) + 0.5) * (SIZE / 24), 5, '#222'),
+      drawCircle(
+        ((index % 24) + 0.5) * (TEXTURE_SIZE / 24),
+        (Math.floor(index / 24) + 0.5) * (TEXTURE_SIZE / 24),
+        5,
+        '#222',
+      ),
     ),
     drawNoise(0.005, 0.12),
   ]),

@@ -43,8 +43,8 @@ test.each([1, 32, 100])('at intensity %d the flames are as high as the zone that
 });
 
 describe('firelight', () => {
-  const sampleFirelight = (isCalm) =>
-    sampleCurve((fireSec) => getFirelight({ fireSec, intensity: 40, burnLevel: 1 }, isCalm), 20);
+  const sampleFirelight = (isMotionReduced) =>
+    sampleCurve((fireSec) => getFirelight({ fireSec, intensity: 40, burnLevel: 1 }, isMotionReduced), 20);
 
   test('flickers at most three times a second', () => {
     expect(countPeaksPerSecond(sampleFirelight(false))).toBe(3);
@@ -65,8 +65,8 @@ describe('firelight', () => {
 });
 
 describe('the spray', () => {
-  const samplePressure = (chargeRatio, isCalm) =>
-    sampleCurve((timeSec) => getSprayPressure(chargeRatio, timeSec, isCalm), 4);
+  const samplePressure = (chargeRatio, isMotionReduced) =>
+    sampleCurve((timeSec) => getSprayPressure(chargeRatio, timeSec, isMotionReduced), 4);
 
   test('is steady with half the charge left', () => {
     expect(new Set(samplePressure(0.5, false))).toEqual(new Set([1]));

@@ -12,7 +12,7 @@ const IDLE_INPUT = {
   aimPoint: { x: 0, y: 0 },
   isDischarging: false,
   consequence: null,
-  isCalm: false,
+  isMotionReduced: false,
 };
 
 function advanceFor(durationSec, inputChanges, startState = START_STATE) {
@@ -36,7 +36,7 @@ test("the drawn intensity settles on the run's", () => {
 });
 
 test('flames move at half speed under reduced motion', () => {
-  expect(advanceFor(1, { isCalm: true }).fireSec).toBeCloseTo(0.5);
+  expect(advanceFor(1, { isMotionReduced: true }).fireSec).toBeCloseTo(0.5);
 });
 
 test('the cloud lingers after the spray stops', () => {
