@@ -7,6 +7,7 @@ import { Picture } from '../../../components/Picture';
 import { colors, radii, spacing } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { HudText } from './HudText';
+import { SecondFingerTap } from './SecondFingerTap';
 import { useRunSnapshot } from './useRunSnapshot';
 
 const PIN_TRAVEL = 44;
@@ -29,24 +30,26 @@ export function PinControl({ controller, isEnabled }) {
         <HudText isCentered>{t('practice.controls.dragToAim')}</HudText>
       </View>
       <Animated.View aria-hidden={isPinPulled} style={[styles.surface, buttonStyle]}>
-        <Touchable
-          label={t('practice.controls.pull')}
-          disabled={!isEnabled || isPinPulled}
-          onPress={controller.pullPin}
-          style={styles.button}
-        >
-          <View style={styles.valve}>
-            <Animated.View style={[StyleSheet.absoluteFill, pinStyle]}>
-              <Picture source={heldValve.pin} style={StyleSheet.absoluteFill} />
-            </Animated.View>
-            <Picture source={heldValve.body} style={StyleSheet.absoluteFill} />
-          </View>
-          <View style={styles.label}>
-            <HudText color="background" isCentered maxFontSizeMultiplier={1.1}>
-              {t('practice.controls.pull')}
-            </HudText>
-          </View>
-        </Touchable>
+        <SecondFingerTap testId="pull-tap" onTap={controller.pullPin}>
+          <Touchable
+            label={t('practice.controls.pull')}
+            disabled={!isEnabled || isPinPulled}
+            onPress={controller.pullPin}
+            style={styles.button}
+          >
+            <View style={styles.valve}>
+              <Animated.View style={[StyleSheet.absoluteFill, pinStyle]}>
+                <Picture source={heldValve.pin} style={StyleSheet.absoluteFill} />
+              </Animated.View>
+              <Picture source={heldValve.body} style={StyleSheet.absoluteFill} />
+            </View>
+            <View style={styles.label}>
+              <HudText color="background" isCentered maxFontSizeMultiplier={1.1}>
+                {t('practice.controls.pull')}
+              </HudText>
+            </View>
+          </Touchable>
+        </SecondFingerTap>
       </Animated.View>
     </View>
   );

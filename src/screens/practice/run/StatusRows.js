@@ -8,6 +8,7 @@ import { useLocalization } from '../../../modules/localization/useLocalization';
 import { MAX_INTENSITY, TICKS_PER_SECOND } from '../../../modules/simulation/simulation';
 import { hudPill } from './hudStyles';
 import { HudText } from './HudText';
+import { SecondFingerTap } from './SecondFingerTap';
 import { useRunSnapshot } from './useRunSnapshot';
 
 const selectIntensity = ({ runState }) => Math.ceil(runState.intensity);
@@ -60,22 +61,26 @@ export function StatusRows({ run, status, onQuit, children }) {
         {status === 'ready' ? (
           <IconButton icon="x" label={t('common.close')} onPress={onQuit} style={styles.overlayButton} />
         ) : (
-          <IconButton
-            icon="pause-fill"
-            label={t('practice.hud.pause')}
-            isDisabled={status !== 'running'}
-            onPress={controller.pauseRun}
-            style={styles.overlayButton}
-          />
+          <SecondFingerTap testId="pause-tap" onTap={controller.pauseRun}>
+            <IconButton
+              icon="pause-fill"
+              label={t('practice.hud.pause')}
+              isDisabled={status !== 'running'}
+              onPress={controller.pauseRun}
+              style={styles.overlayButton}
+            />
+          </SecondFingerTap>
         )}
       </View>
       {status !== 'ended' && (
         <View style={[styles.row, styles.promptRow]}>
           {children}
-          <Touchable label={t('practice.getOut')} onPress={controller.withdrawFromRun} style={hudPill}>
-            <Icon name="person-simple-run" size={20} />
-            <HudText variant="bodyStrong">{t('practice.getOut')}</HudText>
-          </Touchable>
+          <SecondFingerTap testId="get-out-tap" onTap={controller.withdrawFromRun}>
+            <Touchable label={t('practice.getOut')} onPress={controller.withdrawFromRun} style={hudPill}>
+              <Icon name="person-simple-run" size={20} />
+              <HudText variant="bodyStrong">{t('practice.getOut')}</HudText>
+            </Touchable>
+          </SecondFingerTap>
         </View>
       )}
     </>
