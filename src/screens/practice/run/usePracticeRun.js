@@ -1,36 +1,15 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { AppState } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { getAgent, getCompatibility } from '../../../modules/catalog/catalog';
 import { createRunController } from '../../../modules/simulation/createRunController';
 import { createRunState } from '../../../modules/simulation/simulation';
 import { useServices } from '../../../services/ServicesContext';
 import { useAim } from './useAim';
+import { useAutomaticPause } from './useAutomaticPause';
 import { useFireFrame } from './useFireFrame';
 import { useRunAnnouncements } from './useRunAnnouncements';
 import { useRunHaptics } from './useRunHaptics';
 import { useRunValues } from './useRunValues';
-
-/** Pauses the run when the app leaves the foreground, while `isHeld`, and on unmount. */
-function useAutomaticPause(controller, isHeld) {
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') {
-        controller?.pauseRun();
-      }
-    });
-    return () => {
-      subscription.remove();
-      controller?.pauseRun();
-    };
-  }, [controller]);
-
-  useEffect(() => {
-    if (isHeld) {
-      controller?.pauseRun();
-    }
-  }, [controller, isHeld]);
-}
 
 /**
  * Connects a run to the clock, the aim, haptics and the screen reader. `controller` is null until `model` is chosen.
