@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Callout } from './Callout';
 import { ConfirmDialog } from './ConfirmDialog';
+import { FailureCallout } from './FailureCallout';
 
 /**
  * Asks before deleting stored data. `onDelete` resolves to whether it succeeded; if it did not, the dialog stays open
@@ -27,7 +27,7 @@ export function DeletionDialog({ failureMessage, onDelete, onClose, ...dialogPro
       onCancel={() => status !== 'deleting' && onClose()}
       {...dialogProps}
     >
-      {status === 'failed' && <Callout role="alert" aria-live="assertive" tone="warning" message={failureMessage} />}
+      {status === 'failed' && <FailureCallout message={failureMessage} />}
     </ConfirmDialog>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
-import { Callout } from './Callout';
+import { FailureCallout } from './FailureCallout';
 import { Icon } from './Icon';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
@@ -42,11 +42,11 @@ export function GoogleArNotice() {
         ))}
       </ListCard>
       {failedUrl && (
-        <Callout role="alert" tone="warning" message={t('settings.googleAr.linkFailed')}>
+        <FailureCallout message={t('settings.googleAr.linkFailed')}>
           <Text variant="captionStrong" selectable>
             {failedUrl}
           </Text>
-        </Callout>
+        </FailureCallout>
       )}
     </View>
   );

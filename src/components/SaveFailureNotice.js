@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from './Button';
-import { Callout } from './Callout';
+import { FailureCallout } from './FailureCallout';
 import { spacing } from './theme';
 
 /** Says that a change is in memory only, and offers to write it again. */
 export function SaveFailureNotice({ message, onRetry }) {
   const { t } = useTranslation();
   return (
-    <Callout role="alert" aria-live="polite" tone="warning" message={message}>
+    <FailureCallout message={message}>
       <Button variant="secondary" isCompact label={t('common.tryAgain')} onPress={onRetry} style={styles.button} />
-    </Callout>
+    </FailureCallout>
   );
 }
 

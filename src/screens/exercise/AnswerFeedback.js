@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BottomPanel } from '../../components/BottomPanel';
 import { ClassSymbol } from '../../components/ClassSymbol';
 import { CompatibilityReason } from '../../components/CompatibilityReason';
@@ -7,6 +6,7 @@ import { Heading } from '../../components/Heading';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { getAgent, getCompatibility, getRating } from '../../modules/catalog/catalog';
 import { isAnswerCorrect } from '../../modules/exercise/grading';
 import { useLocalization } from '../../modules/localization/useLocalization';
@@ -20,10 +20,7 @@ export function AnswerFeedback({ question, agentId, ...panelProps }) {
   const correctAgentNames = question.correct.map((correctAgentId) => localize(getAgent(correctAgentId).name));
   const verdict = t(`exercise.feedback.${getRating(compatibility)}`);
 
-  // Screen readers on phones do not announce a view when it mounts.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(verdict);
-  }, [verdict]);
+  useAnnouncement(verdict);
 
   return (
     <BottomPanel color={`${tone}Surface`} {...panelProps}>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Heading } from '../../components/Heading';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { getLocation } from '../../modules/catalog/catalog';
 import { useLocalization } from '../../modules/localization/useLocalization';
 import { QuestionPicture } from './QuestionPicture';
@@ -9,6 +10,8 @@ import { QuestionPicture } from './QuestionPicture';
 export function QuestionPrompt({ question, wasMissed }) {
   const { t, localize } = useLocalization();
   const location = getLocation(question.locationId);
+  const scenarioText = localize(question.scenario);
+  useAnnouncement(scenarioText);
   return (
     <>
       <QuestionPicture question={question} />
@@ -23,7 +26,7 @@ export function QuestionPrompt({ question, wasMissed }) {
             </Text>
           )}
         </View>
-        <Heading aria-live="polite">{localize(question.scenario)}</Heading>
+        <Heading>{scenarioText}</Heading>
         <Text variant="caption" color="secondaryText">
           {t('exercise.premise')}
         </Text>

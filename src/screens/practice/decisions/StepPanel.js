@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading } from '../../../components/Heading';
 import { Text } from '../../../components/Text';
 import { colors, contentColumn, spacing } from '../../../components/theme';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
 
 /** One question or explanation. `actions` scroll with `children`, so that they come after every cue. */
@@ -11,9 +11,7 @@ export function StepPanel({ overline, title, actions, children }) {
   const insets = useSafeAreaInsets();
   const isInputLocked = useDoubleTapGuard(title);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <ScrollView

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../components/Icon';
 import { colors, radii, spacing } from '../../../components/theme';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { BASE_ZONE } from '../../../modules/simulation/aimZones';
 import { hudPill } from './hudStyles';
 import { HudText } from './HudText';
@@ -35,9 +35,7 @@ export function GuidedPrompt({ controller, technique }) {
   const { icon, color } = APPEARANCE_BY_PROMPT_ID[promptId];
   const prompt = t(`practice.prompts.${promptId}`, { context: technique });
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(prompt);
-  }, [prompt]);
+  useAnnouncement(prompt);
 
   return (
     <View style={styles.prompt}>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
 import { EmptyState } from '../../../components/EmptyState';
+import { FailureCallout } from '../../../components/FailureCallout';
 import { useServices } from '../../../services/ServicesContext';
 import { ScreenSceneButton } from './ScreenSceneButton';
 import { SetupPage } from './SetupPage';
@@ -26,7 +26,7 @@ export function PermissionDeniedPage({ onFallbackToScreen }) {
         </>
       }
     >
-      {hasOpenFailed && <Callout role="alert" tone="warning" message={t('spatial.permissionDenied.openFailed')} />}
+      {hasOpenFailed && <FailureCallout message={t('spatial.permissionDenied.openFailed')} />}
       <EmptyState
         icon="camera-slash"
         tone="warning"

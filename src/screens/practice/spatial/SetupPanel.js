@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Callout } from '../../../components/Callout';
 import { Heading } from '../../../components/Heading';
@@ -8,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { colors, contentColumn, radii, spacing } from '../../../components/theme';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 
 const STEP_COUNT = 3;
 
@@ -31,9 +31,7 @@ export function SetupPanel({
 
   // The instruction changes as the learner moves, with no change of focus.
   const announcement = notice ?? `${title}. ${message}`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <View style={styles.overlay}>
