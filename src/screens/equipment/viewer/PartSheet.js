@@ -1,14 +1,15 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Heading } from '../../../components/Heading';
 import { IconButton } from '../../../components/IconButton';
 import { IconText } from '../../../components/IconText';
 import { Text } from '../../../components/Text';
 import { colors, contentColumn, radii, spacing } from '../../../components/theme';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useLocalization } from '../../../modules/localization/useLocalization';
 import { CAMERA_TIMING } from './timing';
+import { useAndroidBack } from './useAndroidBack';
 
 // Longer than the distance at which a scroll starts, so that text which overflows scrolls before the sheet moves.
 const CLOSE_DRAG_DISTANCE = 24;
@@ -28,10 +29,9 @@ export function PartSheet({ parts, part, height, onSelect, onClose }) {
   const partIndex = parts.indexOf(part);
   const selectNeighbor = (step) => onSelect(parts.at((partIndex + step) % parts.length).id);
   const partName = localize(part.name);
+  useAndroidBack(onClose);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(partName);
-  }, [partName]);
+  useAnnouncement(partName);
 
   return (
     <BottomSheet
