@@ -62,7 +62,7 @@ export function createFakeSpatialSession(options = {}) {
 
   function TrackingView({ ref, ...props }) {
     const [tracker] = useState(createFakeTracker);
-    useImperativeHandle(ref, () => ({ placeAnchor: tracker.placeAnchor, clearAnchor: tracker.clearAnchor }));
+    useImperativeHandle(ref, () => ({ placeAnchor: tracker.placeAnchor }));
     return (
       <FakeCamera
         store={store}

@@ -75,8 +75,5 @@ export function createFakeTracker() {
       anchorPosition = floorPosition;
       return anchorPosition;
     },
-    async clearAnchor() {
-      anchorPosition = null;
-    },
   };
 }

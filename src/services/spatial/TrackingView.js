@@ -25,7 +25,6 @@ export function TrackingView({
     ref,
     () => ({
       placeAnchor: async (x, y) => (await nativeViewRef.current.placeAnchor(x, y)) ?? null,
-      clearAnchor: () => nativeViewRef.current.clearAnchor(),
     }),
     [],
   );
