@@ -41,6 +41,7 @@ const DEVICE_LIBRARIES = [
 ].map((name) => ({ name, message: 'Only an adapter in src/services imports a device library.' }));
 
 const REPLACED_PRIMITIVES = [
+  { name: 'react-i18next', message: 'Use useLocalization().' },
   {
     name: 'react-native',
     importNames: ['Alert', 'Button', 'Image', 'Linking', 'Switch', 'Text', 'TouchableOpacity'],
@@ -68,7 +69,7 @@ module.exports = [
   },
   {
     files: APP_FILES,
-    ignores: ['src/services/**', 'src/components/Text.js'],
+    ignores: ['src/services/**', 'src/components/Text.js', 'src/modules/localization/**'],
     rules: { 'no-restricted-imports': ['error', { paths: [...DEVICE_LIBRARIES, ...REPLACED_PRIMITIVES] }] },
   },
   { files: ['*.config.js', 'dev/*.config.js', 'test/**', 'tools/**'], languageOptions: { globals: globals.node } },

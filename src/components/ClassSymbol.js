@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { classSymbols } from '../../assets/interface';
+import { useLocalization } from '../modules/localization/useLocalization';
 import { Picture } from './Picture';
 
 export function ClassSymbol({ classCode, size = 32 }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Picture
       source={classSymbols[classCode]}

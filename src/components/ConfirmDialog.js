@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../modules/localization/useLocalization';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
 /** Asks before an action that loses something. `children` go above the two buttons. */
 export function ConfirmDialog({ confirmLabel, cancelLabel, isBusy, onConfirm, onCancel, children, ...dialogProps }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Dialog icon="warning" tone="danger" onRequestClose={onCancel} {...dialogProps}>
       {children}

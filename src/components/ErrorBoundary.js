@@ -1,11 +1,11 @@
 import { Component } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../modules/localization/useLocalization';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 function RecoveryScreen({ onRestart }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Screen hasTopInset>
       <EmptyState icon="wrench" title={t('common.recovery.title')} message={t('common.recovery.message')}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLocalization } from '../modules/localization/useLocalization';
 import { useServices } from '../services/ServicesContext';
 import { FailureCallout } from './FailureCallout';
 import { Icon } from './Icon';
@@ -17,7 +17,7 @@ const URL_BY_LINK_NAME = {
 
 /** The disclosure and links that Google requires of an app that uses ARCore. The caller supplies the heading. */
 export function GoogleArNotice() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { system } = useServices();
   const [failedUrl, setFailedUrl] = useState(null);
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLocalization } from '../modules/localization/useLocalization';
 import { useSettings } from '../modules/settings/useSettings';
 import { Chip } from './Chip';
 import { spacing } from './theme';
@@ -7,7 +7,7 @@ import { spacing } from './theme';
 const NATIVE_NAME_BY_LANGUAGE = { en: 'English', es: 'Español' };
 
 export function LanguageChoice() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { settings, updateSettings } = useSettings();
   return (
     <View role="radiogroup" aria-label={t('common.language')} style={styles.row}>

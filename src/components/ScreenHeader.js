@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocalization } from '../modules/localization/useLocalization';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { contentColumn, sizes, spacing } from './theme';
 
 /** The top bar of a stack screen, below the status bar. `children` replace `title`. */
 export function ScreenHeader({ title, hasCloseIcon = false, trailing, children }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   // The second tap of a double tap arrives after this screen has lost focus, and would close the screen under it.

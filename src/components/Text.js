@@ -1,19 +1,21 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { useLanguage } from '../modules/localization/useLanguage';
+import { useLocalization } from '../modules/localization/useLocalization';
 import { colors, typography } from './theme';
 
 const MAX_FONT_SCALE = 2;
 const variantStyles = StyleSheet.create(typography);
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 /** `variant` is a key of `typography` and `color` a key of `colors`. */
 export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...textProps }) {
-  const language = useLanguage();
+  const { language } = useLocalization();
   return (
     <NativeText
       accessibilityLanguage={language}
-      lang={language}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[variantStyles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[variantStyles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...textProps}
     />
   );

@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { useLanguage } from '../modules/localization/useLanguage';
+import { useLocalization } from '../modules/localization/useLocalization';
 
 /** The base of every control: a Pressable with a role and with pressed and disabled appearances. */
 export function Touchable({ role = 'button', label, isDisabled = false, style, ...pressableProps }) {
-  const language = useLanguage();
+  const { language } = useLocalization();
   return (
     <Pressable
       role={role}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading } from '../components/Heading';
@@ -7,6 +6,7 @@ import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { colors, contentColumn, spacing } from '../components/theme';
 import { Touchable } from '../components/Touchable';
+import { useLocalization } from '../modules/localization/useLocalization';
 
 const ICONS_BY_TAB_NAME = {
   Learn: { normal: 'book-open', selected: 'book-open-fill' },
@@ -16,7 +16,7 @@ const ICONS_BY_TAB_NAME = {
 };
 
 function Tab({ name, isSelected, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const label = t(`common.tabs.${name}`);
   const color = isSelected ? 'accentText' : 'secondaryText';
   return (
@@ -37,7 +37,7 @@ function Tab({ name, isSelected, onPress }) {
 
 /** The app name, the Settings button and the top tab bar. */
 export function HomeHeader({ tabState, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>

@@ -1,11 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { EquipmentScreen } from './equipment/EquipmentScreen';
-import { HistoryScreen } from './history/HistoryScreen';
 import { HomeHeader } from './HomeHeader';
-import { LearnScreen } from './learn/LearnScreen';
-import { PracticeScreen } from './practice/PracticeScreen';
 
 const Tabs = createBottomTabNavigator();
+
+export const tabRoutes = [
+  { name: 'Learn', getComponent: () => require('./learn/LearnScreen').LearnScreen },
+  { name: 'Equipment', getComponent: () => require('./equipment/EquipmentScreen').EquipmentScreen },
+  { name: 'Practice', getComponent: () => require('./practice/PracticeScreen').PracticeScreen },
+  { name: 'History', getComponent: () => require('./history/HistoryScreen').HistoryScreen },
+];
 
 export function HomeTabs() {
   return (
@@ -13,10 +16,9 @@ export function HomeTabs() {
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
       tabBar={({ state, navigation }) => <HomeHeader tabState={state} navigation={navigation} />}
     >
-      <Tabs.Screen name="Learn" component={LearnScreen} />
-      <Tabs.Screen name="Equipment" component={EquipmentScreen} />
-      <Tabs.Screen name="Practice" component={PracticeScreen} />
-      <Tabs.Screen name="History" component={HistoryScreen} />
+      {tabRoutes.map((route) => (
+        <Tabs.Screen key={route.name} {...route} />
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -4,12 +4,12 @@ import { colors } from '../components/theme';
 import { useSettings } from '../modules/settings/useSettings';
 import { equipmentRoutes } from './equipment/routes';
 import { exerciseRoutes } from './exercise/routes';
-import { HomeTabs } from './HomeTabs';
+import { HomeTabs, tabRoutes } from './HomeTabs';
 import { learnRoutes } from './learn/routes';
-import { SafetyNoticeReviewScreen, SafetyNoticeScreen } from './onboarding/SafetyNoticeScreen';
 import { practiceRoutes } from './practice/routes';
 import { resultRoutes } from './result/routes';
 import { settingsRoutes } from './settings/routes';
+import { useScreenPreloading } from './useScreenPreloading';
 
 const Stack = createNativeStackNavigator();
 
@@ -25,11 +25,16 @@ const NAVIGATION_THEME = {
   },
 };
 
-const ONBOARDING_ROUTES = [{ name: 'SafetyNotice', component: SafetyNoticeScreen }];
+const ONBOARDING_ROUTES = [
+  { name: 'SafetyNotice', getComponent: () => require('./onboarding/SafetyNoticeScreen').SafetyNoticeScreen },
+];
 
 const MAIN_ROUTES = [
-  { name: 'Home', component: HomeTabs },
-  { name: 'SafetyNoticeReview', component: SafetyNoticeReviewScreen },
+  { name: 'Home', getComponent: () => HomeTabs },
+  {
+    name: 'SafetyNoticeReview',
+    getComponent: () => require('./onboarding/SafetyNoticeScreen').SafetyNoticeReviewScreen,
+  },
   ...learnRoutes,
   ...exerciseRoutes,
   ...equipmentRoutes,
@@ -38,10 +43,13 @@ const MAIN_ROUTES = [
   ...settingsRoutes,
 ];
 
+const PRELOADED_ROUTES = [...tabRoutes, ...MAIN_ROUTES];
+
 /** Until the safety notice is acknowledged it is the only route, so nothing can navigate past it. */
 export function RootNavigator() {
   const { settings } = useSettings();
   const routes = settings.safetyAcknowledgedAt === null ? ONBOARDING_ROUTES : MAIN_ROUTES;
+  useScreenPreloading(PRELOADED_ROUTES);
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -10,7 +10,7 @@ const test = previewTest.extend({ fontScale: [1, { option: true }] });
 
 /** Runs in the page. The preview has no font scale, so this applies one, up to each Text's maxFontSizeMultiplier. */
 function scaleText(fontScale) {
-  for (const element of document.querySelectorAll('body [lang]')) {
+  for (const element of document.querySelectorAll('[dir="auto"]')) {
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
     while (fiber.memoizedProps?.maxFontSizeMultiplier === undefined) {
       fiber = fiber.return;

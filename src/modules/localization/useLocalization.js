@@ -1,14 +1,8 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { createFormats } from './formats';
-import { useLanguage } from './useLanguage';
+import { createContext, use } from 'react';
 
-/** Returns `t` for interface strings, `localize` for a catalog `{ en, es }` text, and the format functions. */
+export const LocalizationContext = createContext(null);
+
+/** Returns `language`, `t` for interface strings, `localize` for a catalog `{ en, es }` text, and the formats. */
 export function useLocalization() {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  return useMemo(
-    () => ({ t, language, localize: (localizedText) => localizedText[language], ...createFormats(language) }),
-    [t, language],
-  );
+  return use(LocalizationContext);
 }

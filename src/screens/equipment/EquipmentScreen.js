@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -6,10 +5,11 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { models } from '../../modules/catalog/catalog';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { ModelCard } from './ModelCard';
 
 export function EquipmentScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Screen>
       <View style={styles.grid}>

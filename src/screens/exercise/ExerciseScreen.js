@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -11,6 +10,7 @@ import { colors, spacing } from '../../components/theme';
 import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { useLeaveConfirmation } from '../../components/useLeaveConfirmation';
 import { isAnswerCorrect } from '../../modules/exercise/grading';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { useHaptics } from '../../modules/settings/useHaptics';
 import { AnswerFeedback } from './AnswerFeedback';
 import { AnswerOptions } from './AnswerOptions';
@@ -18,7 +18,7 @@ import { QuestionPrompt } from './QuestionPrompt';
 import { useExercise } from './useExercise';
 
 export function ExerciseScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const triggerFeedback = useHaptics();
   const scrollViewRef = useRef(null);
   const exercise = useExercise();

@@ -1,3 +1,1 @@
-import { ExerciseScreen } from './ExerciseScreen';
-
-export const exerciseRoutes = [{ name: 'Exercise', component: ExerciseScreen }];
+export const exerciseRoutes = [{ name: 'Exercise', getComponent: () => require('./ExerciseScreen').ExerciseScreen }];

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useLocalization } from '../../modules/localization/useLocalization';
 
 const ICON_BY_CATEGORY = { guided: 'crosshair', free: 'compass', assessment: 'exam', exercise: 'list-checks' };
 
 function PracticeButton() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   return <Button label={t('history.empty.action')} onPress={() => navigation.navigate('Practice')} />;
 }
 
 export function EmptyHistory() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Screen contentStyle={styles.narrowColumn}>
       <EmptyState icon="clock-counter-clockwise" title={t('history.empty.title')} message={t('history.empty.message')}>
@@ -25,7 +25,7 @@ export function EmptyHistory() {
 }
 
 export function EmptyFilter({ category, onShowAll }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   return (
     <Screen>

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { contentColumn, spacing } from '../../components/theme';
+import { useLocalization } from '../../modules/localization/useLocalization';
 
 const LABEL_KEY_BY_FILTER = {
   all: 'history.filters.all',
@@ -12,7 +12,7 @@ const LABEL_KEY_BY_FILTER = {
 };
 
 export function FilterBar({ selectedFilter, onSelect }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <View style={contentColumn}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>

@@ -1,16 +1,16 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeletionDialog } from '../../components/DeletionDialog';
 import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { filterAttempts } from '../../modules/history/attemptFilters';
 import { useHistory } from '../../modules/history/useHistory';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { AttemptList } from './AttemptList';
 import { EmptyFilter, EmptyHistory } from './EmptyStates';
 import { FilterBar } from './FilterBar';
 import { HistorySummary } from './HistorySummary';
 
 export function HistoryScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { attempts, isLoaded, hasWriteFailed, retrySave, clearHistory } = useHistory();
   const [filter, setFilter] = useState('all');
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Heading } from '../../components/Heading';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
 import { MAX_TREND_LENGTH } from '../../modules/history/scoreTrend';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { getScoreTone } from '../../modules/scoring/attemptStatus';
 import { MAX_SCORE } from '../../modules/scoring/scoring';
 
@@ -26,7 +26,7 @@ function ScoreColumn({ attempt }) {
 
 /** Draws a result of `getScoreTrend`. The columns that are still to be filled are drawn as stubs. */
 export function ScoreTrendChart({ trend: { category, attempts, averageScore } }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const description = t('history.trend.description', { scores: attempts.map(({ score }) => score).join(', ') });
   return (
     <Card>

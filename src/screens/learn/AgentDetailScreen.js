@@ -1,4 +1,5 @@
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { IconList } from '../../components/IconList';
 import { NumberedList } from '../../components/NumberedList';
 import { Screen } from '../../components/Screen';
@@ -42,18 +43,20 @@ export function AgentDetailScreen({ navigation, route }) {
       <AgentHero agentId={agent.id} />
       <PageTitle title={localize(agent.name)} summary={localize(agent.howItWorks)} />
       <ClassSection agentId={agent.id} rating="rated" />
-      {POINT_LISTS.map(({ fieldName, icon, iconColor }) => (
-        <Section key={fieldName} title={t(`learn.agent.${fieldName}`)}>
-          <IconList icon={icon} iconColor={iconColor} lines={localize(agent[fieldName]).split('\n')} />
-        </Section>
-      ))}
-      {agent.specialistSteps.length > 0 && (
-        <Section title={t('learn.agent.specialistSteps')}>
-          <NumberedList steps={agent.specialistSteps.map((step) => ({ body: localize(step) }))} />
-        </Section>
-      )}
-      <ClassSection agentId={agent.id} rating="dangerous" />
-      <ClassSection agentId={agent.id} rating="unrated" />
+      <Deferred>
+        {POINT_LISTS.map(({ fieldName, icon, iconColor }) => (
+          <Section key={fieldName} title={t(`learn.agent.${fieldName}`)}>
+            <IconList icon={icon} iconColor={iconColor} lines={localize(agent[fieldName]).split('\n')} />
+          </Section>
+        ))}
+        {agent.specialistSteps.length > 0 && (
+          <Section title={t('learn.agent.specialistSteps')}>
+            <NumberedList steps={agent.specialistSteps.map((step) => ({ body: localize(step) }))} />
+          </Section>
+        )}
+        <ClassSection agentId={agent.id} rating="dangerous" />
+        <ClassSection agentId={agent.id} rating="unrated" />
+      </Deferred>
     </Screen>
   );
 }

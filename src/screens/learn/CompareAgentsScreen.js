@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomPanel } from '../../components/BottomPanel';
 import { CompatibilityNote } from '../../components/CompatibilityNote';
@@ -9,11 +8,12 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
 import { getCompatibility } from '../../modules/catalog/catalog';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { CompatibilityTable } from './CompatibilityTable';
 import { PageTitle } from './PageTitle';
 
 function LegendEntry({ rating, hasWarning }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <View style={styles.legendEntry}>
       <RatingMark rating={rating} hasWarning={hasWarning} size={18} />
@@ -25,7 +25,7 @@ function LegendEntry({ rating, hasWarning }) {
 }
 
 export function CompareAgentsScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const [selection, setSelection] = useState(getCompatibility('water', 'K'));
   return (
     <View style={styles.screen}>

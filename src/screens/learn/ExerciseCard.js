@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fireStills } from '../../../assets/stills';
 import { Button } from '../../components/Button';
@@ -11,9 +10,10 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { getMissedQuestions, QUESTION_COUNT } from '../../modules/exercise/selection';
 import { useHistory } from '../../modules/history/useHistory';
+import { useLocalization } from '../../modules/localization/useLocalization';
 
 export function ExerciseCard() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   const missedCount = getMissedQuestions(useHistory().attempts).length;
   return (

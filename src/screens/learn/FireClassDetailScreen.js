@@ -2,6 +2,7 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { CompatibilityReason } from '../../components/CompatibilityReason';
+import { Deferred } from '../../components/Deferred';
 import { IconList } from '../../components/IconList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -36,15 +37,17 @@ export function FireClassDetailScreen({ navigation, route }) {
       <Section title={t('learn.fireClass.examples')}>
         <IconList icon="fire" lines={fireClass.examples.map((example) => localize(example))} />
       </Section>
-      {['rated', 'dangerous', 'unrated'].map((rating) => (
-        <RatingSection key={rating} rating={rating} title={t(`learn.fireClass.ratings.${rating}`)}>
-          {getAgentsByRating(classCode, rating).map((agent) => (
-            <AgentRow key={agent.id} agent={agent}>
-              <CompatibilityReason isCompact compatibility={getCompatibility(agent.id, classCode)} />
-            </AgentRow>
-          ))}
-        </RatingSection>
-      ))}
+      <Deferred>
+        {['rated', 'dangerous', 'unrated'].map((rating) => (
+          <RatingSection key={rating} rating={rating} title={t(`learn.fireClass.ratings.${rating}`)}>
+            {getAgentsByRating(classCode, rating).map((agent) => (
+              <AgentRow key={agent.id} agent={agent}>
+                <CompatibilityReason isCompact compatibility={getCompatibility(agent.id, classCode)} />
+              </AgentRow>
+            ))}
+          </RatingSection>
+        ))}
+      </Deferred>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Deferred } from '../../components/Deferred';
 import { Heading } from '../../components/Heading';
 import { IconBadge } from '../../components/IconBadge';
 import { ListCard } from '../../components/ListCard';
@@ -10,11 +11,14 @@ import { Section } from '../../components/Section';
 import { spacing } from '../../components/theme';
 import { VirtualizedColumn } from '../../components/VirtualizedColumn';
 import { agents, fireClasses } from '../../modules/catalog/catalog';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { AgentRow } from './AgentRow';
 import { ExerciseCard } from './ExerciseCard';
 import { FireClassRow } from './FireClassRow';
 import { LessonRow } from './LessonRow';
 import { StartHereGrid } from './StartHereGrid';
+
+const NO_AGENTS = [];
 
 function renderAgent({ item: agent, index }) {
   return (
@@ -25,7 +29,10 @@ function renderAgent({ item: agent, index }) {
 }
 
 export function LearnScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
+
+  // The agents start out of view, so the first render leaves them out.
+  const listedAgents = useDeferredValue(agents, NO_AGENTS);
 
   const header = (
     <View style={styles.header}>
@@ -33,23 +40,25 @@ export function LearnScreen({ navigation }) {
         <StartHereGrid />
       </Section>
       <ExerciseCard />
-      <Section title={t('learn.fireClasses')}>
+      <Deferred>
+        <Section title={t('learn.fireClasses')}>
+          <ListCard>
+            {fireClasses.map((fireClass) => (
+              <FireClassRow key={fireClass.code} fireClass={fireClass} />
+            ))}
+          </ListCard>
+        </Section>
         <ListCard>
-          {fireClasses.map((fireClass) => (
-            <FireClassRow key={fireClass.code} fireClass={fireClass} />
-          ))}
+          <LessonRow lessonId="classVsAgent" />
+          <ListRow
+            leading={<IconBadge name="table" />}
+            title={t('learn.compare.title')}
+            subtitle={t('learn.compare.subtitle')}
+            onPress={() => navigation.navigate('CompareAgents')}
+          />
         </ListCard>
-      </Section>
-      <ListCard>
-        <LessonRow lessonId="classVsAgent" />
-        <ListRow
-          leading={<IconBadge name="table" />}
-          title={t('learn.compare.title')}
-          subtitle={t('learn.compare.subtitle')}
-          onPress={() => navigation.navigate('CompareAgents')}
-        />
-      </ListCard>
-      <Heading style={styles.agentsHeading}>{t('learn.agents')}</Heading>
+        <Heading style={styles.agentsHeading}>{t('learn.agents')}</Heading>
+      </Deferred>
     </View>
   );
 
@@ -61,11 +70,11 @@ export function LearnScreen({ navigation }) {
 
   return (
     <VirtualizedColumn
-      data={agents}
+      data={listedAgents}
       keyExtractor={(agent) => agent.id}
       renderItem={renderAgent}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={<Deferred>{footer}</Deferred>}
     />
   );
 }

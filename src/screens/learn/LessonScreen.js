@@ -1,4 +1,5 @@
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getLesson } from '../../modules/catalog/catalog';
@@ -10,6 +11,7 @@ import { PageTitle } from './PageTitle';
 export function LessonScreen({ navigation, route }) {
   const { t, localize } = useLocalization();
   const lesson = getLesson(route.params.lessonId);
+  const [firstSection, ...laterSections] = lesson.sections;
   const stepIndex = BEGINNER_STEPS.findIndex(({ id }) => id === lesson.id);
   const isBeginnerStep = stepIndex !== -1;
   const nextStep = BEGINNER_STEPS[stepIndex + 1];
@@ -26,10 +28,13 @@ export function LessonScreen({ navigation, route }) {
   return (
     <Screen header={<ScreenHeader title={headerTitle} />}>
       <PageTitle title={localize(lesson.title)} summary={localize(lesson.summary)} />
-      {lesson.sections.map((section, sectionIndex) => (
-        <LessonSection key={sectionIndex} section={section} />
-      ))}
-      {isBeginnerStep && <Button label={t(`learn.lesson.next.${nextStep.id}`)} onPress={openNextStep} />}
+      <LessonSection section={firstSection} />
+      <Deferred>
+        {laterSections.map((section, sectionIndex) => (
+          <LessonSection key={sectionIndex} section={section} />
+        ))}
+        {isBeginnerStep && <Button label={t(`learn.lesson.next.${nextStep.id}`)} onPress={openNextStep} />}
+      </Deferred>
     </Screen>
   );
 }

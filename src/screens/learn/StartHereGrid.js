@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { stepPictures } from '../../../assets/extinguishers';
 import { exitPictures } from '../../../assets/rooms';
@@ -10,12 +9,13 @@ import { Picture } from '../../components/Picture';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
 import { fireClasses } from '../../modules/catalog/catalog';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { BEGINNER_STEPS } from './beginnerPath';
 
 const PICTURE_BY_STEP_ID = { whenToGetOut: exitPictures.clear, pass: stepPictures.pull, guidedRun: fireStills.A };
 
 function StepTile({ step, stepNumber }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   const title = t(`learn.startHere.steps.${step.id}`);
   return (

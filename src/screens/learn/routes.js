@@ -1,11 +1,6 @@
-import { AgentDetailScreen } from './AgentDetailScreen';
-import { CompareAgentsScreen } from './CompareAgentsScreen';
-import { FireClassDetailScreen } from './FireClassDetailScreen';
-import { LessonScreen } from './LessonScreen';
-
 export const learnRoutes = [
-  { name: 'FireClassDetail', component: FireClassDetailScreen },
-  { name: 'AgentDetail', component: AgentDetailScreen },
-  { name: 'CompareAgents', component: CompareAgentsScreen },
-  { name: 'Lesson', component: LessonScreen },
+  { name: 'FireClassDetail', getComponent: () => require('./FireClassDetailScreen').FireClassDetailScreen },
+  { name: 'AgentDetail', getComponent: () => require('./AgentDetailScreen').AgentDetailScreen },
+  { name: 'CompareAgents', getComponent: () => require('./CompareAgentsScreen').CompareAgentsScreen },
+  { name: 'Lesson', getComponent: () => require('./LessonScreen').LessonScreen },
 ];

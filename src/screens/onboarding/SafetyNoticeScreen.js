@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { thumbnails } from '../../../assets/extinguishers';
 import { Button } from '../../components/Button';
@@ -12,13 +11,14 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { useSettings } from '../../modules/settings/useSettings';
 import { useServices } from '../../services/ServicesContext';
 
 const ICON_BY_STATEMENT = { alarmFirst: 'siren', conditions: 'door', noCertification: 'info', regional: 'globe' };
 
 function Hero() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <View style={styles.hero}>
       <Gradient from="radial" color="accent" style={styles.glow} />
@@ -36,7 +36,7 @@ function Hero() {
 }
 
 function SafetyStatements() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <>
       <Callout tone="danger" title={t('common.noRealFire')} />
@@ -51,7 +51,7 @@ function SafetyStatements() {
 
 /** The first launch. Its button is the last item of the scrolling content, so it comes after every statement. */
 export function SafetyNoticeScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { system } = useServices();
   const { updateSettings } = useSettings();
   const acknowledgeNotice = () => updateSettings({ safetyAcknowledgedAt: system.getCurrentDate().toISOString() });
@@ -66,7 +66,7 @@ export function SafetyNoticeScreen() {
 }
 
 export function SafetyNoticeReviewScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Screen header={<ScreenHeader title={t('onboarding.reviewTitle')} />}>
       <Hero />

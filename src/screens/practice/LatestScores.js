@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ClassSymbol } from '../../components/ClassSymbol';
@@ -6,10 +5,11 @@ import { Heading } from '../../components/Heading';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { getPointsTone } from '../../modules/scoring/attemptStatus';
 
 export function LatestScores({ latestScoreByClass, onSelectClass }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Card>
       <Heading variant="bodyStrong">{t('practice.tab.latestScores')}</Heading>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { colors } from '../../components/theme';
 import { useLeaveConfirmation } from '../../components/useLeaveConfirmation';
 import { getScenario } from '../../modules/catalog/catalog';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { DecisionPhase } from './decisions/DecisionPhase';
 import { SimulationPhase } from './run/SimulationPhase';
 import { usePracticeRun } from './run/usePracticeRun';
@@ -18,7 +18,7 @@ import { useAttemptCompletion } from './useAttemptCompletion';
 export function PracticeRunScreen({ navigation, route }) {
   const { mode, scenarioId, isAimAssisted } = route.params;
   const scenario = getScenario(scenarioId);
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const viewport = useSafeAreaFrame();
   const [environment, setEnvironment] = useState(route.params.environment);
   const [{ model, decisions }, setResponse] = useState({ model: null, decisions: null });

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fireStills } from '../../../assets/stills';
 import { Card } from '../../components/Card';
@@ -12,11 +11,12 @@ import { Text } from '../../components/Text';
 import { colors, radii, sizes, spacing } from '../../components/theme';
 import { getLatestScoreByClass, suggestNextClass } from '../../modules/history/progress';
 import { useHistory } from '../../modules/history/useHistory';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { PASS_SCORE } from '../../modules/scoring/scoring';
 import { LatestScores } from './LatestScores';
 
 function GuidedCard({ classCode, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Card isPadded={false} onPress={onPress}>
       <Picture source={fireStills[classCode]} style={styles.still} />
@@ -39,7 +39,7 @@ function GuidedCard({ classCode, onPress }) {
 }
 
 function ModeCard({ mode, icon, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Card isPadded={false}>
       <ListRow

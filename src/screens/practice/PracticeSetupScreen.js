@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { useSettings } from '../../modules/settings/useSettings';
 import { getDefaultScenario, getRandomScenario } from '../../modules/simulation/scenarioSelection';
 import { EnvironmentChoice } from './setup/EnvironmentChoice';
@@ -14,7 +14,7 @@ import { useSpatialCapabilities } from './spatial/useSpatialCapabilities';
 export function PracticeSetupScreen({ navigation, route }) {
   const { mode, classCode = 'A' } = route.params;
   const isAssessment = mode === 'assessment';
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { settings } = useSettings();
   const { isWorldTrackingSupported } = useSpatialCapabilities();
   const [scenario, setScenario] = useState(() => getDefaultScenario(classCode, 'incipient'));

@@ -1,8 +1,9 @@
-import { PracticeRunScreen } from './PracticeRunScreen';
-import { PracticeSetupScreen } from './PracticeSetupScreen';
-
 export const practiceRoutes = [
-  { name: 'PracticeSetup', component: PracticeSetupScreen },
+  { name: 'PracticeSetup', getComponent: () => require('./PracticeSetupScreen').PracticeSetupScreen },
   // The iOS back swipe would compete with aiming drags.
-  { name: 'PracticeRun', component: PracticeRunScreen, options: { gestureEnabled: false, animation: 'fade' } },
+  {
+    name: 'PracticeRun',
+    getComponent: () => require('./PracticeRunScreen').PracticeRunScreen,
+    options: { gestureEnabled: false, animation: 'fade' },
+  },
 ];

@@ -1,8 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/Deferred';
 import { IconText } from '../../components/IconText';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useHistory } from '../../modules/history/useHistory';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { AttemptRecord } from './AttemptRecord';
 import { AttemptReport } from './AttemptReport';
 import { MissingAttempt } from './MissingAttempt';
@@ -10,7 +11,7 @@ import { OutcomeCard } from './OutcomeCard';
 import { OutcomeGlow } from './OutcomeGlow';
 
 export function AttemptDetailScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const attempt = useHistory().attempts.find(({ id }) => id === route.params.attemptId);
 
   if (!attempt) {
@@ -20,10 +21,12 @@ export function AttemptDetailScreen({ route }) {
     <Screen header={<ScreenHeader title={t('result.detailTitle')} />} background={<OutcomeGlow attempt={attempt} />}>
       <OutcomeCard attempt={attempt} />
       <AttemptRecord attempt={attempt} />
-      <AttemptReport attempt={attempt} />
-      <IconText icon="info" iconColor="secondaryText" variant="caption" color="secondaryText">
-        {t('result.disclaimer')}
-      </IconText>
+      <Deferred>
+        <AttemptReport attempt={attempt} />
+        <IconText icon="info" iconColor="secondaryText" variant="caption" color="secondaryText">
+          {t('result.disclaimer')}
+        </IconText>
+      </Deferred>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { Deferred } from '../../components/Deferred';
 import { findModel, findScenario } from '../../modules/catalog/catalog';
 import { getStartDelaySec } from './debrief';
 import { DebriefCharts } from './DebriefCharts';
@@ -20,16 +21,18 @@ export function AttemptReport({ attempt, debriefTrace = null, explanationAction 
     <>
       <ExplanationCard attempt={attempt} scenario={scenario} agentId={agentId} action={explanationAction} />
       {attempt.scoreBreakdown && <ScoreBreakdown attempt={attempt} />}
-      {hasDebrief && <DebriefCharts debriefTrace={debriefTrace} startIntensity={scenario.startIntensity} />}
-      {attempt.factors && (
-        <FactorGrid factors={attempt.factors} startDelaySec={hasDebrief ? getStartDelaySec(debriefTrace) : null} />
-      )}
-      <RecommendationList
-        recommendationIds={attempt.recommendations}
-        classCode={scenario?.classCode}
-        agentId={agentId}
-      />
-      {attempt.decisions && <DecisionList attempt={attempt} />}
+      <Deferred>
+        {hasDebrief && <DebriefCharts debriefTrace={debriefTrace} startIntensity={scenario.startIntensity} />}
+        {attempt.factors && (
+          <FactorGrid factors={attempt.factors} startDelaySec={hasDebrief ? getStartDelaySec(debriefTrace) : null} />
+        )}
+        <RecommendationList
+          recommendationIds={attempt.recommendations}
+          classCode={scenario?.classCode}
+          agentId={agentId}
+        />
+        {attempt.decisions && <DecisionList attempt={attempt} />}
+      </Deferred>
     </>
   );
 }

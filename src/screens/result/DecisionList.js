@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { POINTS_PER_DECISION } from '../../modules/scoring/scoring';
 import { getDecisionExplanations } from './explanations';
 
 function DecisionRow({ decisionId, points }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const isCorrect = points > 0;
   const tone = isCorrect ? 'success' : 'danger';
   return (
@@ -26,7 +26,7 @@ function DecisionRow({ decisionId, points }) {
 }
 
 export function DecisionList({ attempt }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Section title={t('result.decisions.title')}>
       <ListCard>

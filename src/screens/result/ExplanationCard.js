@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { CompatibilityNote } from '../../components/CompatibilityNote';
 import { Heading } from '../../components/Heading';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../components/theme';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { getExplanationIds } from './explanations';
 
 /** What happened and why. `scenario` and `agentId` are undefined where the catalog lacks them. */
 export function ExplanationCard({ attempt, scenario, agentId, action }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const explanationIds = getExplanationIds(attempt, scenario);
   if (explanationIds.length === 0) {
     return null;

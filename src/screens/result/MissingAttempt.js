@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useLocalization } from '../../modules/localization/useLocalization';
 
 export function MissingAttempt() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   return (
     <Screen hasTopInset>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconBadge } from '../../components/IconBadge';
 import { ListCard } from '../../components/ListCard';
@@ -7,10 +6,11 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { getRecommendationDetails } from './recommendationDetails';
 
 export function RecommendationList({ recommendationIds, classCode, agentId }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   const recommendations = getRecommendationDetails(recommendationIds, { classCode, agentId });
   if (recommendations.length === 0) {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { Screen } from '../../components/Screen';
 import { useHistory } from '../../modules/history/useHistory';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { isWithdrawal } from '../../modules/scoring/attemptStatus';
 import { AttemptReport } from './AttemptReport';
 import { MissingAttempt } from './MissingAttempt';
@@ -12,7 +12,7 @@ import { OutcomeGlow } from './OutcomeGlow';
 import { useResultNavigation } from './useResultNavigation';
 
 export function ResultScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { attempts, hasWriteFailed, retrySave, getDebriefTrace } = useHistory();
   const attempt = attempts.find(({ id }) => id === route.params.attemptId);
   const { goHome, retryAttempt, chooseScenario } = useResultNavigation(attempt);

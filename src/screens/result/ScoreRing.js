@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../components/theme';
+import { useLocalization } from '../../modules/localization/useLocalization';
 
 const RING_SIZE = 96;
 const RING_THICKNESS = 8;
@@ -13,7 +13,7 @@ const FILL_ANIMATION = { duration: 900, easing: Easing.out(Easing.cubic) };
 export const SCORE_RING_OUTER_SIZE = RING_SIZE + 2 * spacing.xs;
 
 export function ScoreRing({ score, maxScore, tone }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const progress = useSharedValue(0);
 
   useEffect(() => {

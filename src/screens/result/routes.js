@@ -1,7 +1,8 @@
-import { AttemptDetailScreen } from './AttemptDetailScreen';
-import { ResultScreen } from './ResultScreen';
-
 export const resultRoutes = [
-  { name: 'Result', component: ResultScreen, options: { animation: 'fade', gestureEnabled: false } },
-  { name: 'AttemptDetail', component: AttemptDetailScreen },
+  {
+    name: 'Result',
+    getComponent: () => require('./ResultScreen').ResultScreen,
+    options: { animation: 'fade', gestureEnabled: false },
+  },
+  { name: 'AttemptDetail', getComponent: () => require('./AttemptDetailScreen').AttemptDetailScreen },
 ];

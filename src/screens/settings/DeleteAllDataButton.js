@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DeletionDialog } from '../../components/DeletionDialog';
 import { useHistory } from '../../modules/history/useHistory';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { useSettings } from '../../modules/settings/useSettings';
 import { deleteAllData } from '../../modules/storage/deleteAllData';
 
 /** Deleting resets `safetyAcknowledgedAt`, and RootNavigator then returns to the safety notice. */
 export function DeleteAllDataButton() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { clearHistory } = useHistory();
   const { deleteSettings } = useSettings();
   const [isDialogOpen, setIsDialogOpen] = useState(false);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import notices from '../../../assets/licenses/notices.json';
 import { Heading } from '../../components/Heading';
@@ -10,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { VirtualizedColumn } from '../../components/VirtualizedColumn';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { SettingsSection } from './SettingsSection';
 
 function NoticeRow({ notice: { name, licenseId } }) {
@@ -18,7 +18,7 @@ function NoticeRow({ notice: { name, licenseId } }) {
 }
 
 function ListHeader() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <View style={styles.header}>
       <Text color="secondaryText">{t('settings.licenses.introduction')}</Text>
@@ -45,7 +45,7 @@ function renderLibrary({ item, index }) {
 }
 
 export function LicensesScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <>
       <ScreenHeader title={t('settings.pages.Licenses')} />

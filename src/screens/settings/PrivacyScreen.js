@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GoogleArNotice } from '../../components/GoogleArNotice';
 import { Heading } from '../../components/Heading';
@@ -8,11 +7,12 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../components/theme';
+import { useLocalization } from '../../modules/localization/useLocalization';
 
 const ICON_BY_STATEMENT = { noAccount: 'lock-key', onDevice: 'device-mobile', camera: 'camera', deletion: 'trash' };
 
 export function PrivacyScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Screen header={<ScreenHeader title={t('settings.pages.Privacy')} />}>
       <Heading variant="display" maxFontSizeMultiplier={1.4}>

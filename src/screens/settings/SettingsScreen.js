@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { LanguageChoice } from '../../components/LanguageChoice';
 import { ListCard } from '../../components/ListCard';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
+import { useLocalization } from '../../modules/localization/useLocalization';
 import { useSettings } from '../../modules/settings/useSettings';
 import { useServices } from '../../services/ServicesContext';
 import { DeleteAllDataButton } from './DeleteAllDataButton';
@@ -23,7 +23,7 @@ const ICON_BY_SETTING_NAME = {
 const ICON_BY_ROUTE_NAME = { SafetyNoticeReview: 'shield-check', Privacy: 'lock-key', Licenses: 'file-text' };
 
 export function SettingsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { system } = useServices();
   const { settings, hasWriteFailed, updateSettings, retrySave } = useSettings();
   return (

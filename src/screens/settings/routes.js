@@ -1,11 +1,6 @@
-import { LicenseDetailScreen } from './LicenseDetailScreen';
-import { LicensesScreen } from './LicensesScreen';
-import { PrivacyScreen } from './PrivacyScreen';
-import { SettingsScreen } from './SettingsScreen';
-
 export const settingsRoutes = [
-  { name: 'Settings', component: SettingsScreen },
-  { name: 'Privacy', component: PrivacyScreen },
-  { name: 'Licenses', component: LicensesScreen },
-  { name: 'LicenseDetail', component: LicenseDetailScreen },
+  { name: 'Settings', getComponent: () => require('./SettingsScreen').SettingsScreen },
+  { name: 'Privacy', getComponent: () => require('./PrivacyScreen').PrivacyScreen },
+  { name: 'Licenses', getComponent: () => require('./LicensesScreen').LicensesScreen },
+  { name: 'LicenseDetail', getComponent: () => require('./LicenseDetailScreen').LicenseDetailScreen },
 ];

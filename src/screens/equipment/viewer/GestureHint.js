@@ -1,17 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../components/theme';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { useSettings } from '../../../modules/settings/useSettings';
 
 const ICON_BY_GESTURE = { drag: 'hand-swipe-right', pinch: 'magnifying-glass-plus', tap: 'hand-tap' };
 
 /** Shows the gestures until the learner dismisses it, once for all models. */
 export function GestureHint() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { settings, updateSettings } = useSettings();
   if (settings.hasSeenViewerHint) {
     return null;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
@@ -7,10 +6,11 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { colors, radii, sizes, spacing } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 
 /** Explains why the carbon dioxide extinguisher is the one without a gauge. */
 export function NoGaugeNote() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
   return (

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { colors, contentColumn, spacing } from '../../../components/theme';
 import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 
 /** The bottom bar. The sheet rises from behind it, so it takes the sheet's color while `isSheetOpen`. */
 export function ViewerActions({ isExploded, isSheetOpen, onToggleExploded, onOpenProcedure }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const isCompact = useIsNarrowScreen();
   return (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { exitPictures } from '../../../../assets/rooms';
 import { Gradient } from '../../../components/Gradient';
 import { Picture } from '../../../components/Picture';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { AlarmStep, ExitStep, ResponseStep } from './DecisionSteps';
 import { ExtinguisherStep } from './ExtinguisherStep';
 
@@ -15,7 +15,7 @@ const STEP_COMPONENTS = [AlarmStep, ExitStep, ResponseStep, ExtinguisherStep];
  * simulation follows, and otherwise with `onIntervene({ decisions, model })`.
  */
 export function DecisionPhase({ mode, scenario, onPanelHeightChange, onEnd, onIntervene }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const [stepIndex, setStepIndex] = useState(0);
   const [decisions, setDecisions] = useState({ alarm: null, exitChecked: null, intervened: null });
   const Step = STEP_COMPONENTS[stepIndex];

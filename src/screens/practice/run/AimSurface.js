@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { getActivationProps } from './getActivationProps';
 import { FLAMES_AIM_POINT } from './useAim';
 
 /** Invisible actions that replace dragging for a screen reader. They offer the wrong aim too, as a drag does. */
 function AimActions({ aim }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const [isSweeping, setIsSweeping] = useState(false);
 
   useEffect(() => {

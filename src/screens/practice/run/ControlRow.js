@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { colors, radii, spacing } from '../../../components/theme';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { getChargeSeconds } from '../../../modules/simulation/simulation';
 import { clamp } from '../../../utils/numbers';
 import { getActivationProps } from './getActivationProps';
@@ -16,7 +16,7 @@ const selectIsSqueezing = (snapshot) => snapshot.isSqueezing;
 const selectChargeSeconds = (snapshot) => getChargeSeconds(snapshot.runState);
 
 function SqueezeButton({ controller, gesture, size }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const isSqueezing = useRunSnapshot(controller, selectIsSqueezing);
   const label = t(isSqueezing ? 'practice.controls.release' : 'practice.controls.squeeze');
   return (
@@ -38,7 +38,7 @@ function SqueezeButton({ controller, gesture, size }) {
 }
 
 function ChargeFigure({ controller }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const seconds = useRunSnapshot(controller, selectChargeSeconds);
   return (
     <HudText variant="title" maxFontSizeMultiplier={1.1}>
@@ -48,7 +48,7 @@ function ChargeFigure({ controller }) {
 }
 
 function ChargeGauge({ run, size }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <View accessible style={styles.chargeGauge}>
       <ProgressRing progress={run.values.chargeRatio} size={size} thickness={6} color="success">

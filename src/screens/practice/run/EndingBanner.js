@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { useRunSnapshot } from './useRunSnapshot';
 
 const TONE_BY_OUTCOME = { extinguished: 'success', notExtinguished: 'warning', escalated: 'danger' };
@@ -8,7 +8,7 @@ const selectRunState = (snapshot) => snapshot.runState;
 
 /** Says what to do now, while the scene plays the ending. */
 export function EndingBanner({ controller }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { outcome, endReason } = useRunSnapshot(controller, selectRunState);
   return <Callout tone={TONE_BY_OUTCOME[outcome]} title={t(`practice.endings.${endReason}`)} />;
 }

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../components/Icon';
 import { colors, radii, spacing } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { BASE_ZONE } from '../../../modules/simulation/aimZones';
 import { hudPill } from './hudStyles';
 import { HudText } from './HudText';
@@ -30,7 +30,7 @@ const selectCompletedStepCount = (snapshot) => snapshot.completedStepCount;
 
 /** `technique` selects the wording, where a prompt has one for it. */
 export function GuidedPrompt({ controller, technique }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const promptId = useRunSnapshot(controller, selectPromptId);
   const { icon, color } = APPEARANCE_BY_PROMPT_ID[promptId];
   const prompt = t(`practice.prompts.${promptId}`, { context: technique });
@@ -48,7 +48,7 @@ export function GuidedPrompt({ controller, technique }) {
 }
 
 export function StepChips({ controller, agent }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const completedStepCount = useRunSnapshot(controller, selectCompletedStepCount);
   const stepNames = agent.passApplies ? ['pull', 'aim', 'squeeze', 'sweep'] : ['pull', 'position', 'pour', 'cover'];
   return (

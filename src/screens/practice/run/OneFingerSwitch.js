@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { colors, radii } from '../../../components/theme';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { useSettings } from '../../../modules/settings/useSettings';
 
 export function OneFingerSwitch() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { settings, updateSettings } = useSettings();
   return (
     <SwitchRow

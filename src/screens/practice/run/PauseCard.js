@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { OneFingerSwitch } from './OneFingerSwitch';
 import { OverlayCard } from './OverlayCard';
 import { StartButton } from './StartButton';
 
 /** The paused state, which explains `interruption` where there is one. `onResume` is absent before the run starts. */
 export function PauseCard({ interruption, sceneImages, onResume, onUseScreenScene, onQuit }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
 
   function resumeRun() {
     interruption?.onResume();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
 import { heldValve } from '../../../../assets/extinguishers';
@@ -6,6 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { Picture } from '../../../components/Picture';
 import { colors, radii, spacing } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { HudText } from './HudText';
 import { SecondFingerTap } from './SecondFingerTap';
 import { useRunSnapshot } from './useRunSnapshot';
@@ -17,7 +17,7 @@ const selectIsPinPulled = (snapshot) => snapshot.isPinPulled;
 
 /** A button that shows the valve. When it is pressed the pin slides out, and the button fades to the aiming hint. */
 export function PinControl({ controller, isEnabled }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const isPinPulled = useRunSnapshot(controller, selectIsPinPulled);
   const pinStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isPinPulled ? PIN_TRAVEL : 0, { duration: PIN_SLIDE_MS }) }],

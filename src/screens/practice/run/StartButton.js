@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 
 /** Starts or resumes the clock, but only once `sceneImages` are loaded. If they failed, it offers a retry instead. */
 export function StartButton({ sceneImages, label, isDisabled = false, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   if (sceneImages.status === 'failed') {
     return (
       <>

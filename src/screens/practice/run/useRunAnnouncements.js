@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { getChargeSeconds, TICKS_PER_SECOND } from '../../../modules/simulation/simulation';
 
 const TICKS_PER_STATE_ANNOUNCEMENT = 5 * TICKS_PER_SECOND;
@@ -24,7 +24,7 @@ function createAnnouncement(eventName, runState, t) {
 
 /** Speaks the run's events, and its state every five seconds, through the screen reader. */
 export function useRunAnnouncements(controller) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   useEffect(
     () =>
       controller?.subscribe((eventName) => {

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/Text';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { ChoiceGroup } from './ChoiceGroup';
 import { LabeledTile } from './LabeledTile';
 
 const ICON_BY_ENVIRONMENT = { screen: 'device-mobile', spatial: 'cube-focus' };
 
 export function EnvironmentChoice({ environment, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <ChoiceGroup title={t('practice.setup.environment')}>
       {Object.entries(ICON_BY_ENVIRONMENT).map(([option, icon]) => (

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { ScreenSceneButton } from './ScreenSceneButton';
 import { SetupPage } from './SetupPage';
 
 export function CameraFailedPage({ onRetry, onFallbackToScreen }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <SetupPage
       footer={

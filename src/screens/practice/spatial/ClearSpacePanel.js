@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { ScreenSceneButton } from './ScreenSceneButton';
 import { SetupPanel } from './SetupPanel';
 
 export function ClearSpacePanel({ placement, dispatch, onFallbackToScreen }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <SetupPanel
       canCoverCenter

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Button } from '../../../components/Button';
 import { IconText } from '../../../components/IconText';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import {
   formatDistance,
   getDistanceStatus,
@@ -29,7 +29,7 @@ function useDistanceStatus(distanceMeters, targetDistanceMeters) {
 
 /** Guides the learner to the starting distance. A small room may not allow it, so the run can start from anywhere. */
 export function DistancePanel({ model, cameraPose, hasHandTracking, notice, onStart }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const targetDistanceMeters = getTargetDistanceMeters(model);
   const distanceMeters = useDerivedValue(() => getFireDistanceMeters(cameraPose.get()));
   const distanceStatus = useDistanceStatus(distanceMeters, targetDistanceMeters);

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FailureCallout } from '../../../components/FailureCallout';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { useServices } from '../../../services/ServicesContext';
 import { ScreenSceneButton } from './ScreenSceneButton';
 import { SetupPage } from './SetupPage';
 
 export function PermissionDeniedPage({ onFallbackToScreen }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { spatialSession } = useServices();
   const [hasOpenFailed, setHasOpenFailed] = useState(false);
 

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Heading } from '../../../components/Heading';
 import { IconText } from '../../../components/IconText';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { PlacementIllustration } from './PlacementIllustration';
 import { ScreenSceneButton } from './ScreenSceneButton';
 import { SetupPage } from './SetupPage';
 
 /** Explains the camera permission before the system asks for it. */
 export function PermissionPage({ isRequesting, onContinue, onFallbackToScreen }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <SetupPage
       footer={

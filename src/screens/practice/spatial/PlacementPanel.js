@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { isTrackingLost } from '../../../modules/spatial/placement';
 import { DistancePanel } from './DistancePanel';
 import { ScanIndicator } from './ScanIndicator';
@@ -19,7 +19,7 @@ export function PlacementPanel({
   onPlaceAtCenter,
   onFallbackToScreen,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { step, trackingReason, hasAnchor, hasPlacementMissed } = placement;
   const trackingHint = TRACKING_REASONS_WITH_HINT.includes(trackingReason)
     ? t(`spatial.trackingHints.${trackingReason}`)

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Callout } from '../../../components/Callout';
@@ -8,6 +7,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { colors, contentColumn, radii, spacing } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 
 const STEP_COUNT = 3;
 
@@ -26,7 +26,7 @@ export function SetupPanel({
   canCoverCenter = false,
   children,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const insets = useSafeAreaInsets();
 
   // The instruction changes as the learner moves, with no change of focus.

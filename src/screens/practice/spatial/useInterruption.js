@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { getInterruptionType } from '../../../modules/spatial/placement';
 
 /** Returns what the simulation's pause card shows, `{ title, message, canResume, isPermanent, onResume }`, or null. */
 export function useInterruption(placement, dispatch) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const interruptionType = getInterruptionType(placement);
   if (interruptionType === null) {
     return null;

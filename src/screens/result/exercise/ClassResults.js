@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ClassSymbol } from '../../../components/ClassSymbol';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../components/theme';
+import { useLocalization } from '../../../modules/localization/useLocalization';
 import { getPointsTone } from '../../../modules/scoring/attemptStatus';
 
 export function ClassResults({ classResults }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <Card style={styles.card}>
       {classResults.map(({ classCode, correctCount, answerCount }) => {

@@ -1,9 +1,9 @@
 import { act, render } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { makeMutable } from 'react-native-reanimated';
 import { getAgent, getCompatibility, getModel, getScenario } from '../../../../../src/modules/catalog/catalog';
 import { createI18n } from '../../../../../src/modules/localization/createI18n';
+import { LocalizationContext } from '../../../../../src/modules/localization/useLocalization';
 import { createRunController } from '../../../../../src/modules/simulation/createRunController';
 import { createRunState } from '../../../../../src/modules/simulation/simulation';
 import { PinControl } from '../../../../../src/screens/practice/run/PinControl';
@@ -22,10 +22,10 @@ function renderRunControls() {
   const controller = createRunController({ initialRunState, timer: STOPPED_TIMER, getAimPoint: () => null });
   controller.startRun();
   render(
-    <I18nextProvider i18n={createI18n('en')}>
+    <LocalizationContext value={{ language: 'en', t: createI18n('en').t }}>
       <StatusRows run={{ controller, values: { intensity: makeMutable(0) } }} status="running" />
       <PinControl controller={controller} isEnabled />
-    </I18nextProvider>,
+    </LocalizationContext>,
   );
   return controller;
 }

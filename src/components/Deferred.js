@@ -1,0 +1,7 @@
+import { useDeferredValue } from 'react';
+
+/** Mounts `children` in an interruptible render after the first one. It is for content that starts out of view. */
+export function Deferred({ children }) {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
