@@ -38,7 +38,7 @@ export function PracticeRunScreen({ navigation, route }) {
     viewport,
     isSpatial,
     isAimAssisted,
-    isHeld: isConfirmingLeave,
+    isPauseRequested: isConfirmingLeave,
     onEnd: (runResult) => completeAttempt(decisions, { model, ...runResult }),
   });
 

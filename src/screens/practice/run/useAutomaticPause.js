@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 
-/** Pauses the run when the app leaves the foreground or loses focus, while `isHeld`, and on unmount. */
-export function useAutomaticPause(controller, isHeld) {
+/** Pauses the run when the app leaves the foreground or loses focus, while `isPauseRequested`, and on unmount. */
+export function useAutomaticPause(controller, isPauseRequested) {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') {
@@ -25,8 +25,8 @@ export function useAutomaticPause(controller, isHeld) {
   }, [controller]);
 
   useEffect(() => {
-    if (isHeld) {
+    if (isPauseRequested) {
       controller?.pauseRun();
     }
-  }, [controller, isHeld]);
+  }, [controller, isPauseRequested]);
 }

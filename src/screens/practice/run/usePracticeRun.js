@@ -15,7 +15,7 @@ import { useRunValues } from './useRunValues';
  * Connects a run to the clock, the aim, haptics and the screen reader. `controller` is null until `model` is chosen.
  * `onEnd({ runState, debriefTrace })` is called once, when the run ends.
  */
-export function usePracticeRun({ mode, scenario, model, viewport, isSpatial, isAimAssisted, isHeld, onEnd }) {
+export function usePracticeRun({ mode, scenario, model, viewport, isSpatial, isAimAssisted, isPauseRequested, onEnd }) {
   const { timer } = useServices();
   const cameraPose = useSharedValue(null);
   const fireFrame = useFireFrame({ classCode: scenario.classCode, viewport, isSpatial, cameraPose });
@@ -36,7 +36,7 @@ export function usePracticeRun({ mode, scenario, model, viewport, isSpatial, isA
   }, [mode, scenario, model, timer, fireFrame, aim]);
 
   const values = useRunValues({ controller, scenario, aimPoint: aim.aimPoint });
-  useAutomaticPause(controller, isHeld);
+  useAutomaticPause(controller, isPauseRequested);
   useRunHaptics(controller);
   useRunAnnouncements(controller);
 
