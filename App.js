@@ -20,11 +20,15 @@ export function App({ services }) {
         <StatusBar barStyle="light-content" />
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <SettingsProvider>
-            <HistoryProvider>
-              <LocalizationProvider>
-                <ErrorBoundary>{(areFontsLoaded || fontError) && <RootNavigator />}</ErrorBoundary>
-              </LocalizationProvider>
-            </HistoryProvider>
+            <LocalizationProvider>
+              {(areFontsLoaded || fontError) && (
+                <HistoryProvider>
+                  <ErrorBoundary>
+                    <RootNavigator />
+                  </ErrorBoundary>
+                </HistoryProvider>
+              )}
+            </LocalizationProvider>
           </SettingsProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

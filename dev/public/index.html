@@ -24,6 +24,15 @@
         overflow: hidden;
         background: #0e1014;
       }
+      /*
+       * A phone keeps a covered screen laid out and does not draw it. In a browser the navigators instead collapse a
+       * covered stack screen, so that FlashList measures every row as 0 high and mounts them all, and they keep
+       * painting an inactive tab.
+       */
+      [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       /* With a mouse, the document is a phone-sized box. The transform makes it contain position: fixed dialogs. */
       @media (pointer: fine) and (min-width: 500px) {
         html {

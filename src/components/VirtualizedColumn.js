@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from './theme';
 
@@ -6,8 +7,12 @@ import { sizes, spacing } from './theme';
 const DRAW_DISTANCE = 250;
 const NO_POSITION_ANCHORING = { disabled: true };
 
-/** A FlashList with the margins of a Screen. An item that is added at the top pushes the others down. */
-export function VirtualizedColumn(listProps) {
+/**
+ * A FlashList with the margins of a Screen. An item that is added at the top pushes the others down. The header is shown
+ * first, because measuring the rows takes several layout passes.
+ */
+export function VirtualizedColumn({ data, ListFooterComponent, ...listProps }) {
+  const isFirstRenderDone = useDeferredValue(true, false);
   const { width } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   // Padding, not maxWidth, centers the column on a tablet: FlashList sizes its items from its own width and padding.
@@ -20,6 +25,8 @@ export function VirtualizedColumn(listProps) {
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
       contentContainerStyle={contentContainerStyle}
+      data={isFirstRenderDone ? data : []}
+      ListFooterComponent={isFirstRenderDone ? ListFooterComponent : null}
       {...listProps}
     />
   );

@@ -9,7 +9,10 @@ const FUEL_WIDTH_RATIO = 0.35;
 
 export async function openSetup(app, mode) {
   await app.tapControl(app.t('common.tabs.Practice'), 'tab');
-  await app.page.getByText(app.t(`common.modes.${mode}`), { exact: true }).tap();
+  await app.page
+    .getByRole('button')
+    .getByText(app.t(`common.modes.${mode}`), { exact: true })
+    .tap();
   await app.getControl(app.t('practice.setup.begin')).waitFor();
 }
 

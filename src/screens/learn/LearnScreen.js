@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Deferred } from '../../components/Deferred';
@@ -18,8 +17,6 @@ import { FireClassRow } from './FireClassRow';
 import { LessonRow } from './LessonRow';
 import { StartHereGrid } from './StartHereGrid';
 
-const NO_AGENTS = [];
-
 function renderAgent({ item: agent, index }) {
   return (
     <ListCardSegment isFirst={index === 0} isLast={index === agents.length - 1}>
@@ -30,9 +27,6 @@ function renderAgent({ item: agent, index }) {
 
 export function LearnScreen({ navigation }) {
   const { t } = useLocalization();
-
-  // The agents start out of view, so the first render leaves them out.
-  const listedAgents = useDeferredValue(agents, NO_AGENTS);
 
   const header = (
     <View style={styles.header}>
@@ -70,11 +64,11 @@ export function LearnScreen({ navigation }) {
 
   return (
     <VirtualizedColumn
-      data={listedAgents}
+      data={agents}
       keyExtractor={(agent) => agent.id}
       renderItem={renderAgent}
       ListHeaderComponent={header}
-      ListFooterComponent={<Deferred>{footer}</Deferred>}
+      ListFooterComponent={footer}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { Deferred } from '../../components/Deferred';
 import { Icon } from '../../components/Icon';
 import { LanguageChoice } from '../../components/LanguageChoice';
 import { ListCard } from '../../components/ListCard';
@@ -52,23 +53,25 @@ export function SettingsScreen({ navigation }) {
         </Text>
       </SettingsSection>
 
-      <SettingsSection title={t('settings.sections.about')}>
-        <ListCard>
-          {Object.entries(ICON_BY_ROUTE_NAME).map(([routeName, icon]) => (
-            <ListRow
-              key={routeName}
-              leading={<Icon name={icon} color="accent" />}
-              title={t(`settings.pages.${routeName}`)}
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ))}
-        </ListCard>
-      </SettingsSection>
+      <Deferred>
+        <SettingsSection title={t('settings.sections.about')}>
+          <ListCard>
+            {Object.entries(ICON_BY_ROUTE_NAME).map(([routeName, icon]) => (
+              <ListRow
+                key={routeName}
+                leading={<Icon name={icon} color="accent" />}
+                title={t(`settings.pages.${routeName}`)}
+                onPress={() => navigation.navigate(routeName)}
+              />
+            ))}
+          </ListCard>
+        </SettingsSection>
 
-      <DeleteAllDataButton />
-      <Text variant="caption" color="secondaryText" isCentered>
-        {t('settings.version', { version: system.getAppVersion() })}
-      </Text>
+        <DeleteAllDataButton />
+        <Text variant="caption" color="secondaryText" isCentered>
+          {t('settings.version', { version: system.getAppVersion() })}
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

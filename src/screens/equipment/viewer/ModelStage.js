@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { stageImages } from '../../../../assets/extinguishers';
+import { Deferred } from '../../../components/Deferred';
 import { Gradient } from '../../../components/Gradient';
 import { Picture } from '../../../components/Picture';
 import { sizes, spacing } from '../../../components/theme';
@@ -38,14 +39,16 @@ export function ModelStage({ label, viewerModel, stage, selectedPart, isExploded
             />
           )}
         </Animated.View>
-        {geometries.map((geometry) => (
-          <HotspotMarker
-            key={geometry.id}
-            geometry={geometry}
-            isSelected={geometry.id === selectedPart?.id}
-            stage={stage}
-          />
-        ))}
+        <Deferred>
+          {geometries.map((geometry) => (
+            <HotspotMarker
+              key={geometry.id}
+              geometry={geometry}
+              isSelected={geometry.id === selectedPart?.id}
+              stage={stage}
+            />
+          ))}
+        </Deferred>
         <Gradient from="top" style={styles.topFade} />
         <Gradient from="bottom" style={styles.bottomFade} />
       </View>
