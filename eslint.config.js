@@ -54,6 +54,11 @@ module.exports = [
   { ignores: ['android/', 'ios/', 'dist/', '**/.expo/', 'test-results/'] },
   ...expoConfig,
   { rules: { curly: 'error', eqeqeq: ['error', 'always', { null: 'ignore' }], 'prefer-const': 'error' } },
+  // A Playwright fixture with no dependencies must still destructure its first parameter.
+  {
+    files: ['test/**', 'tools/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     files: APP_FILES,
     rules: {

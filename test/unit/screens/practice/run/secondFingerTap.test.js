@@ -2,12 +2,11 @@ import { act, render } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { makeMutable } from 'react-native-reanimated';
 import { getAgent, getCompatibility, getModel, getScenario } from '../../../../../src/modules/catalog/catalog';
-import { createI18n } from '../../../../../src/modules/localization/createI18n';
-import { LocalizationContext } from '../../../../../src/modules/localization/useLocalization';
 import { createRunController } from '../../../../../src/modules/simulation/createRunController';
 import { createRunState } from '../../../../../src/modules/simulation/simulation';
 import { PinControl } from '../../../../../src/screens/practice/run/PinControl';
 import { StatusRows } from '../../../../../src/screens/practice/run/StatusRows';
+import { EnglishProvider } from '../../../../support/EnglishProvider';
 
 const STOPPED_TIMER = { startInterval: () => () => {}, getMonotonicTimeMs: () => 0 };
 
@@ -22,10 +21,10 @@ function renderRunControls() {
   const controller = createRunController({ initialRunState, timer: STOPPED_TIMER, getAimPoint: () => null });
   controller.startRun();
   render(
-    <LocalizationContext value={{ language: 'en', t: createI18n('en').t }}>
+    <EnglishProvider>
       <StatusRows run={{ controller, values: { intensity: makeMutable(0) } }} status="running" />
       <PinControl controller={controller} isEnabled />
-    </LocalizationContext>,
+    </EnglishProvider>,
   );
   return controller;
 }
