@@ -14,6 +14,7 @@
       html {
         background: #2a2d34;
         color-scheme: dark;
+        overscroll-behavior: none;
         scrollbar-width: none;
       }
       body {
