@@ -10,6 +10,7 @@ import { getDefaultScenario, getRandomScenario } from '../../modules/simulation/
 import { EnvironmentChoice } from './setup/EnvironmentChoice';
 import { ScenarioChoice } from './setup/ScenarioChoice';
 import { useSpatialCapabilities } from './spatial/useSpatialCapabilities';
+import { useIsShortScreen } from './useIsShortScreen';
 
 export function PracticeSetupScreen({ navigation, route }) {
   const { mode, classCode = 'A' } = route.params;
@@ -17,6 +18,7 @@ export function PracticeSetupScreen({ navigation, route }) {
   const { t } = useLocalization();
   const { settings } = useSettings();
   const { isWorldTrackingSupported } = useSpatialCapabilities();
+  const isShortScreen = useIsShortScreen();
   const [scenario, setScenario] = useState(() => getDefaultScenario(classCode, 'incipient'));
   const [isScenarioRandom, setIsScenarioRandom] = useState(isAssessment);
   const [environment, setEnvironment] = useState('screen');
@@ -30,12 +32,17 @@ export function PracticeSetupScreen({ navigation, route }) {
     }
   }
 
+  // Beside "Begin" it is seen without scrolling, but on a short screen it would leave the scenarios no room.
+  const environmentChoice = isWorldTrackingSupported && (
+    <EnvironmentChoice environment={environment} onChange={setEnvironment} />
+  );
+
   return (
     <Screen
       header={<ScreenHeader title={t(`practice.modeTitles.${mode}`)} />}
       footer={
         <>
-          {isWorldTrackingSupported && <EnvironmentChoice environment={environment} onChange={setEnvironment} />}
+          {!isShortScreen && environmentChoice}
           <Button label={t('practice.setup.begin')} onPress={openRun} />
         </>
       }
@@ -46,6 +53,7 @@ export function PracticeSetupScreen({ navigation, route }) {
         onScenarioChange={setScenario}
         onRandomChange={setIsScenarioRandom}
       />
+      {isShortScreen && environmentChoice}
       {!isAssessment && (
         <ListCard>
           <SwitchRow

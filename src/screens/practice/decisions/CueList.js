@@ -2,9 +2,11 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 /** What the learner knows, as `{ icon, text }` rows. All icons have one color, so none hints at an answer. */
 export function CueList({ cues }) {
+  const isShortScreen = useIsShortScreen();
   return (
     <ListCard>
       {cues.map(({ icon, text }) => (
@@ -12,8 +14,8 @@ export function CueList({ cues }) {
           key={icon}
           leading={<Icon name={icon} color="secondaryText" />}
           title={text}
-          titleVariant="body"
-          style={styles.row}
+          titleVariant={isShortScreen ? 'caption' : 'body'}
+          style={isShortScreen ? styles.compactRow : styles.row}
         />
       ))}
     </ListCard>
@@ -21,5 +23,6 @@ export function CueList({ cues }) {
 }
 
 const styles = StyleSheet.create({
+  compactRow: { minHeight: 0, paddingVertical: 6 },
   row: { paddingVertical: 10 },
 });

@@ -27,7 +27,7 @@ function ModelOption({ model, classCode, onPress }) {
         {localize(agent.name)}
       </Text>
       {warning && (
-        <Text variant="caption" color="warning" isCentered maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="warning" isCentered maxFontSizeMultiplier={1.1} style={styles.warning}>
           {localize(warning)}
         </Text>
       )}
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     backgroundColor: colors.raisedSurface,
   },
+  warning: { fontSize: 12, lineHeight: 15 },
   thumbnail: { width: '100%', maxHeight: 190, aspectRatio: 0.85 },
 });

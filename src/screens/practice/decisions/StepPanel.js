@@ -5,37 +5,37 @@ import { Text } from '../../../components/Text';
 import { colors, contentColumn, spacing } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
+import { useIsShortScreen } from '../useIsShortScreen';
 
-/** One question or explanation. `actions` scroll with `children`, so that they come after every cue. */
+/** One question or explanation. `children` scroll, and `actions` stay in view, so "Get out" is never out of sight. */
 export function StepPanel({ overline, title, actions, children }) {
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   const isInputLocked = useDoubleTapGuard(title);
 
   useAnnouncement(title);
 
   return (
-    <ScrollView
-      style={styles.panel}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-    >
-      <View style={styles.titles}>
-        <Text variant="overline" color="accentText">
-          {overline}
-        </Text>
-        <Heading variant="display" maxFontSizeMultiplier={1.4}>
-          {title}
-        </Heading>
-      </View>
-      {children}
-      <View style={[styles.actions, isInputLocked && styles.inert]}>{actions}</View>
-    </ScrollView>
+    <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
+      <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.column}>
+        <View style={styles.titles}>
+          <Text variant="overline" color="accentText" maxFontSizeMultiplier={1.4}>
+            {overline}
+          </Text>
+          <Heading variant={isShortScreen ? 'title' : 'display'} maxFontSizeMultiplier={1.2}>
+            {title}
+          </Heading>
+        </View>
+        {children}
+      </ScrollView>
+      <View style={[styles.column, isInputLocked && styles.inert]}>{actions}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: colors.background },
-  content: { ...contentColumn, gap: spacing.md, paddingHorizontal: spacing.screen },
-  titles: { gap: spacing.xs },
-  actions: { gap: spacing.sm },
+  panel: { flexShrink: 1, gap: spacing.md, backgroundColor: colors.background },
+  column: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.screen },
+  titles: { gap: spacing.xs, marginBottom: spacing.xs },
   inert: { pointerEvents: 'none' },
 });

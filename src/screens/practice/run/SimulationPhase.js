@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../../components/Gradient';
 import { contentColumn, spacing } from '../../../components/theme';
 import { getAgent } from '../../../modules/catalog/catalog';
 import { useSettings } from '../../../modules/settings/useSettings';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { AimSurface } from './AimSurface';
 import { BriefingCard } from './BriefingCard';
 import { ControlRow } from './ControlRow';
@@ -17,9 +18,6 @@ import { StatusRows } from './StatusRows';
 import { useRunGestures } from './useRunGestures';
 import { useRunSnapshot } from './useRunSnapshot';
 
-// From this screen height in points, the controls fit under the first briefing, which explains them.
-const MIN_PREVIEW_HEIGHT = 720;
-
 const selectStatus = (snapshot) => snapshot.status;
 
 /**
@@ -29,13 +27,14 @@ const selectStatus = (snapshot) => snapshot.status;
 export function SimulationPhase({ mode, scenario, model, run, sceneImages, interruption, onUseScreenScene, onQuit }) {
   const { controller } = run;
   const insets = useSafeAreaInsets();
-  const { height } = useSafeAreaFrame();
+  const isShortScreen = useIsShortScreen();
   const { hasSeenControls } = useSettings().settings;
   const status = useRunSnapshot(controller, selectStatus);
   const isRunning = status === 'running';
   const isGuided = mode === 'guided';
   const isInterrupted = interruption !== null && status !== 'ended';
-  const areControlsShown = isRunning || (status === 'ready' && !hasSeenControls && height >= MIN_PREVIEW_HEIGHT);
+  // The first briefing explains the controls, so they are shown under it where they fit.
+  const areControlsShown = isRunning || (status === 'ready' && !hasSeenControls && !isShortScreen);
   const agent = getAgent(model.agentId);
   const technique = getTechnique(agent, scenario.classCode);
   const { aimGesture, squeezeGesture } = useRunGestures(run, isRunning);
