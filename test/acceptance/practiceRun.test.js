@@ -11,6 +11,7 @@ import {
   pressSqueeze,
   releaseSqueeze,
   startRun,
+  sweepUntilResult,
   waitForResult,
 } from '../support/practiceDriver';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
@@ -109,6 +110,15 @@ describe('controls', () => {
     await renderRun('assessment');
     await advanceTime(5000);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Fire 37 percent. Charge 25 s.');
+  });
+
+  test('a wet chemical run ends with the advice to empty the unit', async () => {
+    await renderApp();
+    await startRun({ mode: 'free', scenarioId: 'kitchenSmall1', modelId: 'wetChemical6l' });
+    await sweepUntilResult();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'The flames are out. Empty the unit, then back away.',
+    );
   });
 
   test('"Get out" ends the run as not extinguished', async () => {

@@ -27,6 +27,7 @@ export const END_REASONS = Object.keys(OUTCOME_BY_END_REASON);
 export function createRunState({ scenario, model, agent, compatibility, mode }) {
   return {
     mode,
+    agentId: agent.id,
     growthRate: scenario.growthRate,
     suppressRate: agent.suppressRate,
     compatibilityFactor: compatibility.factor,

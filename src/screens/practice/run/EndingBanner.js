@@ -9,6 +9,6 @@ const selectRunState = (snapshot) => snapshot.runState;
 /** Says what to do now, while the scene plays the ending. */
 export function EndingBanner({ controller }) {
   const { t } = useLocalization();
-  const { outcome, endReason } = useRunSnapshot(controller, selectRunState);
-  return <Callout tone={TONE_BY_OUTCOME[outcome]} title={t(`practice.endings.${endReason}`)} />;
+  const { outcome, endReason, agentId } = useRunSnapshot(controller, selectRunState);
+  return <Callout tone={TONE_BY_OUTCOME[outcome]} title={t(`practice.endings.${endReason}`, { context: agentId })} />;
 }

@@ -16,7 +16,7 @@ function createAnnouncement(eventName, runState, t) {
         ? t('practice.spoken.state', { intensity: Math.ceil(runState.intensity), seconds: getChargeSeconds(runState) })
         : null;
     case 'ended':
-      return t(`practice.endings.${runState.endReason}`);
+      return t(`practice.endings.${runState.endReason}`, { context: runState.agentId });
     default:
       return null;
   }
