@@ -1,3 +1,4 @@
 import { createContext } from 'react';
 
 export const HistoryContext = createContext(null);
+export const DeferredHistoryContext = createContext(null);

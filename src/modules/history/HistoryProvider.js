@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 import { createHistoryStore } from './createHistoryStore';
-import { HistoryContext } from './HistoryContext';
+import { DeferredHistoryContext, HistoryContext } from './HistoryContext';
 
 const LOAD_DELAY_MS = 20;
 
@@ -10,6 +10,7 @@ const LOAD_DELAY_MS = 20;
 export function HistoryProvider({ children }) {
   const { storage } = useServices();
   const [store] = useState(() => createHistoryStore(storage));
+  const deferredSnapshot = useDeferredValue(useSyncExternalStore(store.subscribe, store.getSnapshot));
 
   useEffect(() => {
     // A timeout lets the first screen draw before a long history is parsed.
@@ -17,5 +18,9 @@ export function HistoryProvider({ children }) {
     return () => clearTimeout(timeoutId);
   }, [store]);
 
-  return <HistoryContext value={store}>{children}</HistoryContext>;
+  return (
+    <HistoryContext value={store}>
+      <DeferredHistoryContext value={deferredSnapshot}>{children}</DeferredHistoryContext>
+    </HistoryContext>
+  );
 }

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { DeletionDialog } from '../../components/DeletionDialog';
 import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { filterAttempts } from '../../modules/history/attemptFilters';
-import { useHistory } from '../../modules/history/useHistory';
+import { useDeferredHistory } from '../../modules/history/useHistory';
 import { useLocalization } from '../../modules/localization/useLocalization';
 import { AttemptList } from './AttemptList';
 import { EmptyFilter, EmptyHistory } from './EmptyStates';
@@ -11,7 +11,7 @@ import { HistorySummary } from './HistorySummary';
 
 export function HistoryScreen() {
   const { t } = useLocalization();
-  const { attempts, isLoaded, hasWriteFailed, retrySave, clearHistory } = useHistory();
+  const { attempts, isLoaded, hasWriteFailed, retrySave, clearHistory } = useDeferredHistory();
   const [filter, setFilter] = useState('all');
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const filteredAttempts = useMemo(() => filterAttempts(attempts, filter), [attempts, filter]);

@@ -9,13 +9,13 @@ import { Picture } from '../../components/Picture';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { getMissedQuestions, QUESTION_COUNT } from '../../modules/exercise/selection';
-import { useHistory } from '../../modules/history/useHistory';
+import { useDeferredHistory } from '../../modules/history/useHistory';
 import { useLocalization } from '../../modules/localization/useLocalization';
 
 export function ExerciseCard() {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const missedCount = getMissedQuestions(useHistory().attempts).length;
+  const missedCount = getMissedQuestions(useDeferredHistory().attempts).length;
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.texts}>

@@ -29,8 +29,8 @@ export function PracticeRunScreen({ navigation, route }) {
   const sceneEnvironment = isSpatial ? 'spatial' : 'screen';
 
   const sceneImages = useSceneImages({ scenario, model, environment: sceneEnvironment });
-  const { isCompleted, completeAttempt } = useAttemptCompletion({ ...route.params, scenario, environment });
-  const { isConfirmingLeave, cancelLeave, confirmLeave } = useLeaveConfirmation(!isCompleted);
+  const { isEndingPlaying, completeAttempt } = useAttemptCompletion({ ...route.params, scenario, environment });
+  const { isConfirmingLeave, cancelLeave, confirmLeave } = useLeaveConfirmation(!isEndingPlaying);
   const run = usePracticeRun({
     mode,
     scenario,

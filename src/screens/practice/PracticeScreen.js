@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { colors, radii, sizes, spacing } from '../../components/theme';
 import { getLatestScoreByClass, suggestNextClass } from '../../modules/history/progress';
-import { useHistory } from '../../modules/history/useHistory';
+import { useDeferredHistory } from '../../modules/history/useHistory';
 import { useLocalization } from '../../modules/localization/useLocalization';
 import { PASS_SCORE } from '../../modules/scoring/scoring';
 import { LatestScores } from './LatestScores';
@@ -55,7 +55,7 @@ function ModeCard({ mode, icon, onPress }) {
 }
 
 export function PracticeScreen({ navigation }) {
-  const { attempts } = useHistory();
+  const { attempts } = useDeferredHistory();
   const latestScoreByClass = useMemo(() => getLatestScoreByClass(attempts), [attempts]);
   const nextClassCode = suggestNextClass(latestScoreByClass);
   const openSetup = (mode, classCode) => navigation.navigate('PracticeSetup', { mode, classCode });

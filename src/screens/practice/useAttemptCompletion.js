@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAttemptStart } from '../../modules/history/useAttemptStart';
 import { useHistory } from '../../modules/history/useHistory';
 import { createPracticeAttempt } from '../../modules/scoring/createPracticeAttempt';
@@ -19,14 +19,15 @@ export function useAttemptCompletion({ mode, scenario, environment, isAimAssiste
   const navigation = useNavigation();
   const { saveAttempt } = useHistory();
   const { id, startedAt, getElapsedSec } = useAttemptStart();
-  const [resultDelayMs, setResultDelayMs] = useState(null);
+  const [isEndingPlaying, setIsEndingPlaying] = useState(false);
+  const openResult = useCallback(() => navigation.replace('Result', { attemptId: id }), [navigation, id]);
 
   useEffect(() => {
-    if (resultDelayMs !== null) {
-      const timeoutId = setTimeout(() => navigation.replace('Result', { attemptId: id }), resultDelayMs);
+    if (isEndingPlaying) {
+      const timeoutId = setTimeout(openResult, ENDING_DURATION_MS);
       return () => clearTimeout(timeoutId);
     }
-  }, [navigation, id, resultDelayMs]);
+  }, [isEndingPlaying, openResult]);
 
   function completeAttempt(decisions, runResult) {
     const durationSec = runResult ? runResult.runState.elapsedTickCount / TICKS_PER_SECOND : getElapsedSec();
@@ -37,8 +38,12 @@ export function useAttemptCompletion({ mode, scenario, environment, isAimAssiste
       runResult?.debriefTrace,
     );
     // The scene plays the ending first, unless the learner has left the fire.
-    setResultDelayMs(run === null || run.endReason === 'learnerLeft' ? 0 : ENDING_DURATION_MS);
+    if (run !== null && run.endReason !== 'learnerLeft') {
+      setIsEndingPlaying(true);
+    } else if (navigation.isFocused()) {
+      openResult();
+    }
   }
 
-  return { isCompleted: resultDelayMs !== null, completeAttempt };
+  return { isEndingPlaying, completeAttempt };
 }
