@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   uncoveredArea: { flex: 1 },
   topShade: { top: 0, left: 0, right: 0, height: 170, maxHeight: '60%' },
   bottomShade: { bottom: -1, left: 0, right: 0, height: 56 },
-  panel: { maxHeight: '68%' },
+  panel: { maxHeight: '72%' },
 });

@@ -10,28 +10,45 @@ import { Text } from '../../../components/Text';
 import { colors, spacing } from '../../../components/theme';
 import { getAgent, getCompatibility, getFireClass, getModel, getRating } from '../../../modules/catalog/catalog';
 import { useLocalization } from '../../../modules/localization/useLocalization';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { CueList } from './CueList';
 import { StepPanel } from './StepPanel';
 
 /** Shows what a real label shows: the agent and its class symbols. */
 function ModelOption({ model, classCode, onPress }) {
   const { t, localize } = useLocalization();
+  const isShortScreen = useIsShortScreen();
   const agent = getAgent(model.agentId);
   const { warning } = getCompatibility(agent.id, classCode);
   const label = t('practice.choice.modelLabel', { name: localize(agent.name), classes: agent.classes.join(', ') });
   return (
     <Card label={warning ? `${label} ${localize(warning)}` : label} onPress={onPress} style={styles.card}>
-      <Picture source={thumbnails[model.id]} contentFit="contain" style={styles.thumbnail} />
+      <Picture
+        source={thumbnails[model.id]}
+        contentFit="contain"
+        style={[styles.thumbnail, isShortScreen && styles.shortThumbnail]}
+      />
       <ClassSymbolRow fireClasses={agent.classes.map(getFireClass)} size={22} />
       <Text variant="captionStrong" isCentered maxFontSizeMultiplier={1.3}>
         {localize(agent.name)}
       </Text>
-      {warning && (
-        <Text variant="caption" color="warning" isCentered maxFontSizeMultiplier={1.1} style={styles.warning}>
-          {localize(warning)}
-        </Text>
-      )}
     </Card>
+  );
+}
+
+/** The warning of `model` on this class, where it has one. Its card's label already says it to a screen reader. */
+function ModelWarning({ model, classCode }) {
+  const { t, localize } = useLocalization();
+  const { warning } = getCompatibility(model.agentId, classCode);
+  return (
+    warning && (
+      <Text aria-hidden variant="caption" color="warning" maxFontSizeMultiplier={1.3}>
+        {t('practice.choice.modelWarning', {
+          name: localize(getAgent(model.agentId).shortName),
+          warning: localize(warning),
+        })}
+      </Text>
+    )
   );
 }
 
@@ -75,12 +92,18 @@ export function ExtinguisherStep({ scenario, isGuided, onChooseModel }) {
   const cue = scenario.briefing
     ? { icon: 'info', text: localize(scenario.briefing) }
     : { icon: 'fire', text: localize(scenario.fireDescription) };
+  const offeredModels = scenario.offeredModels.map(getModel);
   const actions = (
-    <View style={styles.row}>
-      {scenario.offeredModels.map(getModel).map((model) => (
-        <ModelOption key={model.id} model={model} classCode={scenario.classCode} onPress={() => selectModel(model)} />
+    <>
+      <View style={styles.row}>
+        {offeredModels.map((model) => (
+          <ModelOption key={model.id} model={model} classCode={scenario.classCode} onPress={() => selectModel(model)} />
+        ))}
+      </View>
+      {offeredModels.map((model) => (
+        <ModelWarning key={model.id} model={model} classCode={scenario.classCode} />
       ))}
-    </View>
+    </>
   );
   return (
     <StepPanel overline={t('practice.choice.overline')} title={t('practice.choice.question')} actions={actions}>
@@ -99,6 +122,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     backgroundColor: colors.raisedSurface,
   },
-  warning: { fontSize: 12, lineHeight: 15 },
+  shortThumbnail: { aspectRatio: 1.5 },
   thumbnail: { width: '100%', maxHeight: 190, aspectRatio: 0.85 },
 });
