@@ -89,7 +89,9 @@ export async function dragAim(changeX, changeY) {
   await advanceTime(20);
 }
 
+/** Resolves once Result is open and the attempt's write, which Result does not wait for, has settled. */
 export async function waitForResult() {
+  await advanceTime(0);
   for (let second = 0; second < MAX_RUN_SECONDS && !screen.queryByRole('button', { name: 'Done' }); second++) {
     await advanceTime(1000);
   }
